@@ -1,0 +1,11 @@
+/** The app's own tests need React Native's presets, and run from `mobile/jest.config.js`. */
+module.exports = {
+  roots: ['domain', 'server', 'dev', 'test'],
+  testMatch: ['**/*.test.ts'],
+  extensionsToTreatAsEsm: ['.ts'],
+  transform: { '\\.ts$': '@swc/jest' },
+  testTimeout: 60_000,
+  // Each worker's server takes up to ten of PostgreSQL's default hundred connections.
+  maxWorkers: Math.min(require('node:os').availableParallelism(), 4),
+  workerIdleMemoryLimit: '1GB',
+};
