@@ -1,0 +1,26 @@
+const MEBIBYTE = 1024 * 1024;
+
+export const LIMITS = {
+  jsonBodyBytes: 1_000_000,
+  uploadBytes: 5 * MEBIBYTE,
+  uploadPixels: 50_000_000,
+  importBytes: 10 * MEBIBYTE,
+  importUnpackedBytes: 100 * MEBIBYTE,
+  importRows: 20_000,
+  importColumns: 200,
+  storeProducts: 100_000,
+  storeWarehouses: 100,
+  orderItems: 200,
+  amountDigits: 12,
+  quantity: 1_000_000,
+  pageSize: 200,
+  productPhotos: 8,
+  ticketAttachments: 3,
+  nameLength: 120,
+  skuLength: 64,
+  descriptionLength: 5000,
+  addressLength: 500,
+  reasonLength: 500,
+  replyLength: 500,
+  messageLength: 5000,
+} as const;

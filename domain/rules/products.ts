@@ -1,0 +1,60 @@
+import type { DisplayStatus, Product, ProductFields, ProductState } from '../contract/products';
+import { buildFileUrl } from '../contract/urls';
+import { findStockLine, getLineAvailability, isLineLow } from './stockLines';
+import { normalizeDigits, normalizeSearchText } from './text';
+
+/** A product before and after a write. `before` is null for a new product. */
+export interface ProductChange {
+  before: ProductState | null;
+  after: ProductState;
+}
+
+export function getTotalQuantity(product: ProductState): number {
+  return product.stockLines.reduce((sum, line) => sum + line.quantity, 0);
+}
+
+export function getAvailableQuantity(product: ProductState): number {
+  return product.stockLines.reduce((sum, line) => sum + getLineAvailability(line), 0);
+}
+
+export function getDisplayStatus(product: ProductState): DisplayStatus {
+  return product.status === 'published' && getAvailableQuantity(product) === 0
+    ? 'out_of_stock'
+    : product.status;
+}
+
+export function isLowStock(product: ProductState): boolean {
+  return product.status === 'published' && product.stockLines.some(isLineLow);
+}
+
+/** Whether the change took an active line of a published product down to its threshold. */
+export function hasTurnedLow({ before, after }: ProductChange): boolean {
+  if (!before || after.status !== 'published') return false;
+  return after.stockLines.filter(isLineLow).some((line) => {
+    const previousLine = findStockLine(before, line.warehouseId);
+    return previousLine?.warehouseActive === true && !isLineLow(previousLine);
+  });
+}
+
+/** The form in which SKUs are compared. */
+export function getSkuKey(sku: string): string {
+  return normalizeDigits(sku).trim().toLowerCase();
+}
+
+export function getProductSearchText(product: Pick<ProductFields, 'nameAr' | 'nameEn' | 'sku'>): string {
+  return normalizeSearchText(`${product.nameAr} ${product.nameEn ?? ''} ${product.sku}`);
+}
+
+/** The fields of the API record that follow from the product's state. */
+export function deriveProductFields(
+  product: ProductState,
+  apiUrl: string,
+): Pick<Product, 'photoUrls' | 'thumbnailUrl' | 'totalQuantity' | 'availableQuantity'> {
+  const [firstPhotoId] = product.photoIds;
+  return {
+    photoUrls: product.photoIds.map((photoId) => buildFileUrl(apiUrl, photoId, 'full')),
+    thumbnailUrl: firstPhotoId ? buildFileUrl(apiUrl, firstPhotoId, 'thumbnail') : null,
+    totalQuantity: getTotalQuantity(product),
+    availableQuantity: getAvailableQuantity(product),
+  };
+}
