@@ -1,0 +1,69 @@
+import type { Server } from 'node:http';
+import type { Context } from './context';
+import { createDatabase } from './db/database';
+import { createPool } from './db/pool';
+import { createExpressApp } from './http/expressApp';
+import { startJobRunner } from './jobs/runner';
+import { createLiveServer } from './live/liveServer';
+import { createPostgresAdapter } from './live/postgresAdapter';
+import { createAttemptLimiters } from './modules/accounts/attemptLimits';
+import { authenticateUser } from './modules/accounts/sessions';
+import { handlers } from './modules/handlers';
+import type { Services } from './services';
+import type { Settings } from './settings';
+import { createStoreQueue } from './writes/storeQueue';
+
+/** One connection each listens for jobs and for live updates; the rest run their queries. */
+const BACKGROUND_POOL_SIZE = 4;
+
+interface ApplicationOptions {
+  settings: Settings;
+  services: Services;
+  /** The built browser app, served at `/` if the directory exists. */
+  webAppDirectory?: string;
+}
+
+export interface Application {
+  context: Context;
+  /** Closes the HTTP server, and waits for the requests and jobs in flight. */
+  close(): Promise<void>;
+}
+
+/** Serves the API, live updates and jobs on a migrated database. The caller makes `httpServer` listen. */
+export async function attachApplication(
+  httpServer: Server,
+  options: ApplicationOptions,
+): Promise<Application> {
+  const { settings, services, webAppDirectory } = options;
+  const { logger } = services;
+  const requestPool = createPool(settings.databaseUrl, settings.databasePoolSize, logger);
+  const backgroundPool = createPool(settings.databaseUrl, BACKGROUND_POOL_SIZE, logger);
+
+  const live = createLiveServer(
+    (token) => authenticateUser(context, token),
+    createPostgresAdapter(backgroundPool, logger),
+  );
+  const context: Context = {
+    ...services,
+    settings,
+    apiUrl: `${settings.publicUrl}/api`,
+    db: createDatabase(requestPool),
+    live,
+    attemptLimiters: createAttemptLimiters(requestPool),
+    storeQueue: createStoreQueue(),
+  };
+
+  const backend = { context, handlers, authenticateUser };
+  httpServer.on('request', createExpressApp({ backend, settings, logger, webAppDirectory }));
+  live.attach(httpServer);
+  const jobRunner = await startJobRunner(context, backgroundPool);
+
+  return {
+    context,
+    async close() {
+      await live.close();
+      await jobRunner.stop();
+      await Promise.all([requestPool.end(), backgroundPool.end()]);
+    },
+  };
+}

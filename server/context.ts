@@ -1,0 +1,25 @@
+import type { ChangeHint } from '@midmak/domain/contract/live';
+import type { Database } from './db/database';
+import type { Handlers } from './http/handlers';
+import type { AttemptLimiters } from './modules/accounts/attemptLimits';
+import type { Services } from './services';
+import type { Settings } from './settings';
+import type { StoreQueue } from './writes/storeQueue';
+
+export interface LiveUpdates {
+  publishHint(storeId: string, hint: ChangeHint): void;
+  disconnectSessions(sessionIds: readonly string[]): void;
+}
+
+/** Everything that handlers and jobs share within one instance. */
+export interface Context extends Services {
+  settings: Settings;
+  /** The public address of the API, with no trailing slash. */
+  apiUrl: string;
+  db: Database;
+  live: LiveUpdates;
+  attemptLimiters: AttemptLimiters;
+  storeQueue: StoreQueue;
+}
+
+export type ModuleHandlers = Partial<Handlers<Context>>;

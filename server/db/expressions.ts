@@ -1,0 +1,30 @@
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import { buildLikePatterns } from '@midmak/domain/rules/text';
+
+/** `column in (values)` with a single array parameter. */
+export function isAnyOf(
+  column: string,
+  values: readonly string[] | Expression<readonly string[]>,
+): RawBuilder<SqlBool> {
+  return sql`${sql.ref(column)} = any(${values})`;
+}
+
+export function matchesSearch(query: string): RawBuilder<SqlBool> {
+  return sql`search_text like all(${buildLikePatterns(query)})`;
+}
+
+/** Passes objects as one JSON parameter and reads them as a table, given the SQL type of each column. */
+export function selectJsonRows<Row extends object>(
+  rows: readonly Row[],
+  columnTypes: { [Key in keyof Row]?: string },
+): RawBuilder<Row> {
+  const columnNames = Object.keys(columnTypes) as (keyof Row)[];
+  const values = rows.map((row) => Object.fromEntries(columnNames.map((name) => [name, row[name]])));
+  const definitions = Object.entries(columnTypes).map(([name, type]) => `"${name}" ${String(type)}`);
+  return sql`json_to_recordset(${JSON.stringify(values)}) as source(${sql.raw(definitions.join(', '))})`;
+}
+
+/** A time inside a JSON aggregate, in the format of the API. */
+export function formatTimestamp(column: string): RawBuilder<string> {
+  return sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}

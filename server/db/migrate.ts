@@ -1,0 +1,55 @@
+import { runMigrations as migrateJobQueue } from 'graphile-worker';
+import { Kysely, Migrator, PostgresDialect, sql, type Migration } from 'kysely';
+import pg from 'pg';
+import { accountTables } from './migrations/accounts';
+import { catalogueTables } from './migrations/catalogue';
+import { financeTables } from './migrations/finance';
+import { messageTables } from './migrations/messages';
+import { orderTables } from './migrations/orders';
+
+/** Applied in the order of their names. A released migration is never edited. */
+const MIGRATION_SCRIPTS: Record<string, string> = {
+  '001_accounts': accountTables,
+  '002_catalogue': catalogueTables,
+  '003_orders': orderTables,
+  '004_finance': financeTables,
+  '005_messages': messageTables,
+};
+
+async function getMigrations(): Promise<Record<string, Migration>> {
+  const migrations: Record<string, Migration> = {};
+  for (const [name, script] of Object.entries(MIGRATION_SCRIPTS)) {
+    migrations[name] = {
+      async up(db) {
+        await sql.raw(script).execute(db);
+      },
+    };
+  }
+  return migrations;
+}
+
+async function assertUtf8Encoding(client: pg.PoolClient): Promise<void> {
+  const { rows } = await client.query<{ server_encoding: string }>('show server_encoding');
+  const encoding = rows[0]?.server_encoding;
+  if (encoding !== 'UTF8')
+    throw new Error(`DATABASE_URL must name a UTF8 database; its encoding is ${encoding}`);
+}
+
+/** Safe to call from several instances at once: an advisory lock admits one at a time. */
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
+  const pool = new pg.Pool({ connectionString: databaseUrl, max: 2, connectionTimeoutMillis: 10_000 });
+  // A lost connection rejects the running query, which fails the migration.
+  pool.on('error', () => undefined).on('connect', (client) => client.on('error', () => undefined));
+  const lockClient = await pool.connect();
+  try {
+    await assertUtf8Encoding(lockClient);
+    await lockClient.query("select pg_advisory_lock(hashtext('midmak_migrations'))");
+    await migrateJobQueue({ pgPool: pool });
+    const db = new Kysely<unknown>({ dialect: new PostgresDialect({ pool }) });
+    const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+    if (error) throw error;
+  } finally {
+    lockClient.release();
+    await pool.end();
+  }
+}

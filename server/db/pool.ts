@@ -1,0 +1,60 @@
+import pg from 'pg';
+import type { Logger } from 'winston';
+
+const { builtins } = pg.types;
+
+const SESSION_SETTINGS = {
+  timezone: 'UTC',
+  jit: 'off',
+  random_page_cost: '1.1',
+  lock_timeout: '15s',
+  statement_timeout: '60s',
+  idle_in_transaction_session_timeout: '30s',
+};
+
+/** SQLSTATE classes and codes for a lost connection, exhausted resources, a timeout or a deadlock. */
+const TRANSIENT_SQLSTATE = /^(08|53|57|40|55P03|25P03|25006)/;
+
+/** The database cannot serve the request now, and a retry may succeed. */
+export class DatabaseUnavailableError extends Error {
+  constructor(cause: unknown) {
+    super(`The database is unavailable: ${cause instanceof Error ? cause.message : String(cause)}`, {
+      cause,
+    });
+  }
+}
+
+export function classifyQueryError(error: unknown): unknown {
+  const isStatementError = error instanceof pg.DatabaseError && !TRANSIENT_SQLSTATE.test(error.code ?? '');
+  return isStatementError ? error : new DatabaseUnavailableError(error);
+}
+
+/** Counters become numbers and times become ISO strings. Amounts stay strings. */
+function createTypeParsers(): pg.CustomTypesConfig {
+  const parsers = new pg.TypeOverrides();
+  parsers.setTypeParser(builtins.INT8, Number);
+  parsers.setTypeParser(builtins.DATE, String);
+  parsers.setTypeParser(builtins.TIMESTAMPTZ, (text: string) => new Date(text).toISOString());
+  return parsers;
+}
+
+export function createPool(databaseUrl: string, size: number, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: size,
+    connectionTimeoutMillis: 5000,
+    idleTimeoutMillis: 60_000,
+    keepAlive: true,
+    types: createTypeParsers(),
+    options: Object.entries(SESSION_SETTINGS)
+      .map(([name, value]) => `-c ${name}=${value}`)
+      .join(' '),
+  });
+  // Without these listeners, a connection that the database drops would end the process.
+  const logConnectionError = (error: Error): void => {
+    logger.warn('Database connection lost', { reason: error.message });
+  };
+  return pool
+    .on('error', logConnectionError)
+    .on('connect', (client) => client.on('error', logConnectionError));
+}

@@ -1,0 +1,25 @@
+import { sql } from 'kysely';
+import type { Language } from '@midmak/domain/contract/accounts';
+import type { Notification } from '@midmak/domain/contract/notifications';
+import type { WebhookEvent } from '@midmak/domain/contract/webhooks';
+import type { Database } from '../db/database';
+
+export type MailContent =
+  /** The job derives the token from `tokenSeed` and the secret, so the queue holds no usable token. */
+  { kind: 'welcome' | 'password_reset'; tokenSeed: string } | { kind: 'iban_changed'; ibanSuffix: string };
+
+export interface JobPayloads {
+  sendMail: { to: string; language: Language; content: MailContent };
+  sendWebhook: { id: string; event: WebhookEvent };
+  sendPush: { userId: string; notification: Notification };
+  deleteExpiredData: unknown;
+}
+
+/** Queues a job in the caller's transaction. A job that fails is retried 25 times over about three days. */
+export async function queueJob<Name extends keyof JobPayloads>(
+  db: Database,
+  name: Name,
+  payload: JobPayloads[Name],
+): Promise<void> {
+  await sql`select from graphile_worker.add_job(${name}, ${JSON.stringify(payload)})`.execute(db);
+}

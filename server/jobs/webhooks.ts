@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import { Webhook } from 'standardwebhooks';
+import type { WebhookData, WebhookType } from '@midmak/domain/contract/webhooks';
+import type { Context } from '../context';
+import type { StoreTransaction } from '../writes/storeWrite';
+import { queueJob, type JobPayloads } from './queue';
+
+const DELIVERY_TIMEOUT_MS = 15_000;
+
+export async function queueWebhook<Type extends WebhookType>(
+  transaction: StoreTransaction,
+  type: Type,
+  data: WebhookData<Type>,
+): Promise<void> {
+  if (!transaction.settings.webhook) return;
+  const fields: WebhookData<WebhookType> = data;
+  const event = { type, timestamp: transaction.now, data: { storeId: transaction.storeId, ...fields } };
+  await queueJob(transaction.db, 'sendWebhook', { id: randomUUID(), event });
+}
+
+export async function sendWebhook(
+  context: Context,
+  { id, event }: JobPayloads['sendWebhook'],
+): Promise<void> {
+  const { webhook } = context.settings;
+  if (!webhook) throw new Error(`Webhook ${id} cannot be sent: WEBHOOK_URL is not set`);
+
+  const body = JSON.stringify(event);
+  const sentAt = new Date(context.getNow());
+  const response = await fetch(webhook.url, {
+    method: 'POST',
+    body,
+    headers: {
+      'content-type': 'application/json',
+      'webhook-id': id,
+      'webhook-timestamp': String(Math.floor(sentAt.getTime() / 1000)),
+      'webhook-signature': new Webhook(webhook.secret).sign(id, sentAt, body),
+    },
+    redirect: 'manual',
+    signal: AbortSignal.timeout(DELIVERY_TIMEOUT_MS),
+  });
+  await response.body?.cancel();
+  if (!response.ok) throw new Error(`Webhook ${id} was answered with status ${response.status}`);
+}

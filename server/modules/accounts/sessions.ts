@@ -1,0 +1,131 @@
+import { randomUUID } from 'node:crypto';
+import type { Tokens } from '@midmak/domain/contract/accounts';
+import { ApiError } from '@midmak/domain/contract/errors';
+import { idField } from '@midmak/domain/contract/fields';
+import { addHours } from '@midmak/domain/rules/time';
+import type { Context } from '../../context';
+import { isSameSecret, signText } from '../../crypto';
+import { precompile } from '../../db/precompile';
+import type { UserCaller } from '../../http/handlers';
+import { signAccessToken, verifyAccessToken } from './accessTokens';
+
+export const SESSION_IDLE_DAYS = 90;
+
+/** A refresh token is derived from these values and the secret, so none is stored. */
+interface TokenSource {
+  id: string;
+  salt: string;
+  generation: number;
+}
+
+const selectCaller = precompile<{ sessionId: string }>()((db, param) =>
+  db
+    .selectFrom('sessions')
+    .leftJoin('stores', 'stores.ownerUid', 'sessions.userId')
+    .select(['sessions.id as sessionId', 'sessions.userId', 'stores.id as storeId'])
+    .where('sessions.id', '=', param('sessionId')),
+);
+
+/** Reads the session on every request, so that a sign-out holds at once on all instances. */
+export async function authenticateUser(context: Context, accessToken: string): Promise<UserCaller> {
+  const [caller] = await selectCaller(context.db, { sessionId: verifyAccessToken(context, accessToken) });
+  if (!caller) throw new ApiError('unauthorized');
+  return caller;
+}
+
+function deriveRefreshToken(context: Context, { id, salt, generation }: TokenSource): string {
+  return `${id}.${generation}.${signText(context.settings.authSecret, 'refresh-token', `${salt}.${generation}`)}`;
+}
+
+function issueTokens(context: Context, source: TokenSource): Required<Tokens> {
+  return {
+    accessToken: signAccessToken(context, source.id),
+    refreshToken: deriveRefreshToken(context, source),
+  };
+}
+
+function getExpiry(context: Context): string {
+  return addHours(context.getNow(), SESSION_IDLE_DAYS * 24);
+}
+
+/** Resolves with the token's own generation, which may be older than the session's. */
+async function verifyRefreshToken(context: Context, refreshToken: string): Promise<TokenSource | undefined> {
+  const [id = '', generation] = refreshToken.split('.');
+  if (!idField.safeParse(id).success) return undefined;
+  const session = await context.db
+    .selectFrom('sessions')
+    .select(['id', 'salt'])
+    .where('id', '=', id)
+    .where('expiresAt', '>', context.getNow())
+    .executeTakeFirst();
+  if (!session) return undefined;
+  const source = { ...session, generation: Number(generation) };
+  return isSameSecret(refreshToken, deriveRefreshToken(context, source)) ? source : undefined;
+}
+
+/** Starts no session if the password has changed since `passwordHash` was read. */
+export function startSession(
+  context: Context,
+  userId: string,
+  passwordHash: string,
+): Promise<Required<Tokens>> {
+  return context.db.transaction().execute(async (db) => {
+    const user = await db
+      .selectFrom('users')
+      .select('passwordHash')
+      .where('id', '=', userId)
+      .forShare()
+      .executeTakeFirst();
+    if (user?.passwordHash !== passwordHash) throw new ApiError('invalid_credentials');
+    const source = { id: randomUUID(), salt: randomUUID(), generation: 0 };
+    await db
+      .insertInto('sessions')
+      .values({ ...source, userId, expiresAt: getExpiry(context) })
+      .execute();
+    return issueTokens(context, source);
+  });
+}
+
+async function deleteSession(context: Context, sessionId: string): Promise<void> {
+  await context.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+  context.live.disconnectSessions([sessionId]);
+}
+
+/** A repeat gives the same successor until that successor is used. A reuse after that ends the session. */
+export async function rotateSession(context: Context, refreshToken: string): Promise<Required<Tokens>> {
+  const source = await verifyRefreshToken(context, refreshToken);
+  if (!source) throw new ApiError('unauthorized');
+
+  const generation = source.generation + 1;
+  const { numUpdatedRows } = await context.db
+    .updateTable('sessions')
+    .set({ generation, expiresAt: getExpiry(context) })
+    .where('id', '=', source.id)
+    .where('generation', '<=', generation)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows === 0n) {
+    await deleteSession(context, source.id);
+    throw new ApiError('unauthorized');
+  }
+  return issueTokens(context, { ...source, generation });
+}
+
+export async function endSession(context: Context, refreshToken: string): Promise<void> {
+  const source = await verifyRefreshToken(context, refreshToken);
+  if (source) await deleteSession(context, source.id);
+}
+
+/** Resolves with the deleted ids, whose sockets the caller disconnects after its commit. */
+export async function deleteUserSessions(
+  context: Context,
+  userId: string,
+  keptSessionId: string | null,
+): Promise<string[]> {
+  const sessions = await context.db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', 'is distinct from', keptSessionId)
+    .returning('id')
+    .execute();
+  return sessions.map((session) => session.id);
+}

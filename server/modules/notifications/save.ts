@@ -1,0 +1,29 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import type { Notification, NotificationContent } from '@midmak/domain/contract/notifications';
+import { selectJsonRows } from '../../db/expressions';
+import { queueJob } from '../../jobs/queue';
+import { markChanged, type StoreTransaction } from '../../writes/storeWrite';
+
+/** Stores and announces the notifications whose kind the seller has not switched off. */
+export async function createNotifications(
+  transaction: StoreTransaction,
+  contents: readonly NotificationContent[],
+): Promise<void> {
+  const { db, storeId, store, now } = transaction;
+  const notifications = contents
+    .filter((content) => !store.mutedNotificationKinds.includes(content.kind))
+    .map((content): Notification => ({ id: randomUUID(), content, isRead: false, createdAt: now }));
+  if (notifications.length === 0) return;
+
+  await sql`
+    insert into notifications (id, content, store_id, created_at)
+    select source.*, ${storeId}, ${now} from ${selectJsonRows(notifications, { id: 'uuid', content: 'jsonb' })}
+  `.execute(db);
+  transaction.hint.notification = notifications.at(-1);
+  markChanged(transaction, 'notifications', 'home');
+
+  if (!transaction.pushSender) return;
+  for (const notification of notifications)
+    await queueJob(db, 'sendPush', { userId: store.ownerUid, notification });
+}

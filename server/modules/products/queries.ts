@@ -1,0 +1,120 @@
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { requireRecord } from '@midmak/domain/contract/errors';
+import type { Product, ProductFilter, StockLine } from '@midmak/domain/contract/products';
+import type { Page, PageInput } from '@midmak/domain/contract/route';
+import { deriveProductFields, getSkuKey } from '@midmak/domain/rules/products';
+import { getStockLineId } from '@midmak/domain/rules/stockLines';
+import type { Context } from '../../context';
+import type { Database } from '../../db/database';
+import { isAnyOf, matchesSearch } from '../../db/expressions';
+import { fetchPage, mapPage } from '../../db/pagination';
+import { precompile } from '../../db/precompile';
+import type { DB } from '../../db/schema.generated';
+
+type StockLineTuple = [
+  warehouseId: string,
+  warehouseActive: boolean,
+  quantity: number,
+  reserved: number,
+  lowStockThreshold: number,
+];
+type ProductRow = Omit<Product, keyof ReturnType<typeof deriveProductFields> | 'stockLines'> & {
+  stockLines: StockLineTuple[];
+};
+
+/** Tuples cost a fraction of objects to build and parse, which matters for a page of products. */
+const stockLineTuples = sql<StockLineTuple[]>`array_to_json(array(
+  select json_build_array(warehouse_id, active, quantity, reserved, low_stock_threshold)
+  from stock_lines join warehouses on warehouses.id = warehouse_id
+  where product_id = products.id
+  order by warehouses.sequence
+))`;
+
+export function selectProducts(db: Database): SelectQueryBuilder<DB, 'products', ProductRow> {
+  return db
+    .selectFrom('products')
+    .select(['id', 'storeId', 'sequence', 'nameAr', 'nameEn', 'category', 'unit', 'price', 'compareAtPrice'])
+    .select(['sku', 'description', 'photoIds', 'status', 'ratingAvg', 'ratingCount', 'updatedAt'])
+    .select(['deletedAt', stockLineTuples.as('stockLines')]);
+}
+
+function mapStockLine(productId: string, tuple: StockLineTuple): StockLine {
+  const [warehouseId, warehouseActive, quantity, reserved, lowStockThreshold] = tuple;
+  return {
+    id: getStockLineId(productId, warehouseId),
+    productId,
+    warehouseId,
+    warehouseActive,
+    quantity,
+    reserved,
+    lowStockThreshold,
+  };
+}
+
+export function mapProductRow(context: Context, row: ProductRow): Product {
+  const state = { ...row, stockLines: row.stockLines.map((tuple) => mapStockLine(row.id, tuple)) };
+  return Object.assign(state, deriveProductFields(state, context.apiUrl));
+}
+
+const selectProductsByIds = precompile<{ ids: readonly string[] }>()((db, param) =>
+  selectProducts(db).where(isAnyOf('id', param('ids'))),
+);
+
+/** Finds a product of any store, deleted or not. */
+export async function findProduct(context: Context, id: string): Promise<Product | undefined> {
+  const [row] = await selectProductsByIds(context.db, { ids: [id] });
+  return row && mapProductRow(context, row);
+}
+
+/** Leaves out the ids that are unknown, deleted or another store's. */
+export async function loadProducts(
+  context: Context,
+  storeId: string,
+  ids: readonly string[],
+): Promise<Product[]> {
+  const rows = await selectProductsByIds(context.db, { ids });
+  return rows
+    .filter((row) => row.storeId === storeId && !row.deletedAt)
+    .map((row) => mapProductRow(context, row));
+}
+
+export async function getProduct(context: Context, storeId: string, id: string): Promise<Product> {
+  return requireRecord((await loadProducts(context, storeId, [id]))[0]);
+}
+
+export async function isSkuTaken(
+  { db }: Context,
+  storeId: string,
+  product: { id: string; sku?: string },
+): Promise<boolean> {
+  if (product.sku === undefined) return false;
+  const owner = await db
+    .selectFrom('products')
+    .select('id')
+    .where('skuKey', '=', getSkuKey(product.sku))
+    .where('storeId', '=', storeId)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst();
+  return owner !== undefined && owner.id !== product.id;
+}
+
+export async function listProducts(
+  context: Context,
+  filter: ProductFilter & PageInput & { storeId?: string; isPublished?: boolean },
+): Promise<Page<Product>> {
+  let query = selectProducts(context.db).where('deletedAt', 'is', null);
+  if (filter.storeId) query = query.where('storeId', '=', filter.storeId);
+  if (filter.isPublished) query = query.where('status', '=', 'published');
+  if (filter.status) query = query.where('displayStatus', '=', filter.status);
+  if (filter.category) query = query.where('category', '=', filter.category);
+  if (filter.lowStock) query = query.where(sql<boolean>`is_low_stock`);
+  if (filter.q) query = query.where(matchesSearch(filter.q));
+  if (filter.warehouseId) {
+    const linkedIds = context.db
+      .selectFrom('stockLines')
+      .select('productId')
+      .where('warehouseId', '=', filter.warehouseId);
+    query = query.where('id', 'in', linkedIds);
+  }
+  return mapPage(await fetchPage(query, 'products', filter), (row) => mapProductRow(context, row));
+}

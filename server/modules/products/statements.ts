@@ -1,0 +1,78 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { ProductState } from '@midmak/domain/contract/products';
+import {
+  getAvailableQuantity,
+  getDisplayStatus,
+  getProductSearchText,
+  getSkuKey,
+  isLowStock,
+} from '@midmak/domain/rules/products';
+import { selectJsonRows } from '../../db/expressions';
+import type { StoreTransaction } from '../../writes/storeWrite';
+
+/** Inserts or updates every column that follows from the products' state. */
+export function buildProductUpsert(
+  transaction: StoreTransaction,
+  products: readonly ProductState[],
+): RawBuilder<unknown> {
+  const rows = products.map((product) => ({
+    ...product,
+    skuKey: getSkuKey(product.sku),
+    searchText: getProductSearchText(product),
+    displayStatus: getDisplayStatus(product),
+    isLowStock: isLowStock(product),
+    availableQuantity: getAvailableQuantity(product),
+  }));
+  const source = selectJsonRows(rows, {
+    id: 'uuid',
+    nameAr: 'text',
+    nameEn: 'text',
+    category: 'product_category',
+    unit: 'product_unit',
+    price: 'numeric',
+    compareAtPrice: 'numeric',
+    sku: 'text',
+    description: 'text',
+    photoIds: 'uuid[]',
+    status: 'product_status',
+    skuKey: 'text',
+    searchText: 'text',
+    displayStatus: 'product_display_status',
+    isLowStock: 'boolean',
+    availableQuantity: 'integer',
+  });
+  return sql`
+    insert into products (
+      id, name_ar, name_en, category, unit, price, compare_at_price, sku, description, photo_ids, status,
+      sku_key, search_text, display_status, is_low_stock, available_quantity, store_id, revision, updated_at
+    )
+    select source.*, ${transaction.storeId}, ${transaction.store.revision}, ${transaction.now} from ${source}
+    on conflict (id, store_id) do update set
+      name_ar = excluded.name_ar, name_en = excluded.name_en, category = excluded.category,
+      unit = excluded.unit, price = excluded.price, compare_at_price = excluded.compare_at_price,
+      sku = excluded.sku, description = excluded.description, photo_ids = excluded.photo_ids,
+      status = excluded.status, sku_key = excluded.sku_key, search_text = excluded.search_text,
+      display_status = excluded.display_status, is_low_stock = excluded.is_low_stock,
+      available_quantity = excluded.available_quantity, revision = excluded.revision,
+      updated_at = excluded.updated_at
+  `;
+}
+
+/** Updates only the columns that follow from the products' stock. */
+export function buildAvailabilityUpdate(
+  transaction: StoreTransaction,
+  products: readonly ProductState[],
+): RawBuilder<unknown> {
+  return sql`
+    update products set
+      display_status = source.display_status, is_low_stock = source.is_low_stock,
+      available_quantity = source.available_quantity, revision = ${transaction.store.revision}
+    from unnest(
+      ${products.map((product) => product.id)}::uuid[],
+      ${products.map(getDisplayStatus)}::product_display_status[],
+      ${products.map(isLowStock)}::boolean[],
+      ${products.map(getAvailableQuantity)}::integer[]
+    ) as source (id, display_status, is_low_stock, available_quantity)
+    where products.id = source.id
+  `;
+}

@@ -1,0 +1,96 @@
+import type { Updateable } from 'kysely';
+import { ApiError } from '@midmak/domain/contract/errors';
+import type { ProductState } from '@midmak/domain/contract/products';
+import { splitIntoChunks } from '@midmak/domain/rules/collections';
+import { applyWarehouseState, removeStockLines } from '@midmak/domain/rules/stockLines';
+import { assertWarehouseCapacity, isWarehouseDeletable } from '@midmak/domain/rules/warehouses';
+import type { ModuleHandlers } from '../../context';
+import type { Warehouses } from '../../db/schema.generated';
+import { markChanged, writeStore, type StoreTransaction } from '../../writes/storeWrite';
+import { loadProducts } from '../products/queries';
+import { PRODUCT_BATCH_SIZE, saveStockChanges } from '../products/save';
+import { getWarehouse, getWarehouseRecord, listWarehouses, loadWarehouses } from './queries';
+
+async function saveWarehouse(
+  transaction: StoreTransaction,
+  id: string,
+  fields: Updateable<Warehouses>,
+): Promise<void> {
+  await transaction.db
+    .updateTable('warehouses')
+    .set({ ...fields, revision: transaction.store.revision })
+    .where('id', '=', id)
+    .execute();
+  markChanged(transaction, 'catalogue');
+}
+
+/** For a change that alters what is available but no quantity, and so leaves no movement. */
+async function updateLinkedProducts(
+  transaction: StoreTransaction,
+  warehouseId: string,
+  update: (product: ProductState) => ProductState,
+): Promise<void> {
+  const lines = await transaction.db
+    .selectFrom('stockLines')
+    .select('productId')
+    .where('warehouseId', '=', warehouseId)
+    .execute();
+  for (const batch of splitIntoChunks(lines, PRODUCT_BATCH_SIZE)) {
+    const products = await loadProducts(
+      transaction,
+      transaction.storeId,
+      batch.map((line) => line.productId),
+    );
+    const changes = products.map((before) => ({ before, after: update(before) }));
+    await saveStockChanges(transaction, changes, { reason: 'counted' });
+  }
+}
+
+export const warehouseHandlers = {
+  listWarehouses: (context, { input, caller }) => listWarehouses(context, caller.storeId, input),
+  getWarehouse: (context, { input, caller }) => getWarehouse(context, caller.storeId, input.id),
+
+  async createWarehouse(context, request) {
+    const id = await writeStore(context, request, request.caller, async (transaction) => {
+      const { db, storeId, store, now, recordId } = transaction;
+      assertWarehouseCapacity((await loadWarehouses(transaction, storeId)).length);
+      await db
+        .insertInto('warehouses')
+        .values({ ...request.input, id: recordId, storeId, revision: store.revision, createdAt: now })
+        .execute();
+      markChanged(transaction, 'catalogue');
+    });
+    return getWarehouseRecord(context, request.caller.storeId, id);
+  },
+
+  async updateWarehouse(context, request) {
+    const { id, ...fields } = request.input;
+    await writeStore(context, request, request.caller, async (transaction) => {
+      const warehouse = await getWarehouse(transaction, transaction.storeId, id);
+      const { active = warehouse.active } = fields;
+      if (active !== warehouse.active) {
+        await updateLinkedProducts(transaction, id, (product) =>
+          applyWarehouseState(product, { id, active }),
+        );
+      }
+      await saveWarehouse(transaction, id, fields);
+    });
+    return getWarehouseRecord(context, request.caller.storeId, id);
+  },
+
+  async deleteWarehouse(context, request) {
+    const { id } = request.input;
+    await writeStore(context, request, request.caller, async (transaction) => {
+      const warehouse = await getWarehouse(transaction, transaction.storeId, id);
+      if (!isWarehouseDeletable(warehouse)) {
+        throw new ApiError('warehouse_not_empty', {
+          message: `The warehouse holds ${warehouse.totalUnits} units`,
+          current: warehouse,
+        });
+      }
+      await updateLinkedProducts(transaction, id, (product) => removeStockLines(product, [id]));
+      await saveWarehouse(transaction, id, { active: false, deletedAt: transaction.now });
+    });
+    return getWarehouseRecord(context, request.caller.storeId, id);
+  },
+} satisfies ModuleHandlers;
