@@ -1,0 +1,25 @@
+import { randomBytes } from 'node:crypto';
+import pg from 'pg';
+import { readDatabaseUrl, replaceDatabaseName } from '@midmak/dev/server/databaseUrl';
+
+export async function runSql(databaseUrl, text, values = []) {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  try {
+    return (await client.query(text, values)).rows;
+  } finally {
+    await client.end();
+  }
+}
+
+/** Creates an empty database beside the one that DATABASE_URL names. */
+export async function createScratchDatabase() {
+  const name = `midmak_test_${randomBytes(6).toString('hex')}`;
+  const adminUrl = replaceDatabaseName(readDatabaseUrl(), 'postgres');
+  await runSql(adminUrl, `create database ${name} encoding 'UTF8' template template0`);
+  return {
+    name,
+    url: replaceDatabaseName(adminUrl, name),
+    drop: () => runSql(adminUrl, `drop database ${name} with (force)`),
+  };
+}
