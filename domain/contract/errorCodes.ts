@@ -62,6 +62,17 @@ export const ERRORS = {
   exceeds_withdrawable: [422, 'The amount exceeds the withdrawable balance'],
   withdrawable_negative: [422, 'A withdrawal cannot be processed while withdrawable is negative'],
   ticket_closed: [422, 'The ticket is closed'],
+  file_not_utf8: [422, 'The file is not UTF-8 text; set options.encoding, such as windows-1256'],
+  unreadable_sheet: [422, 'The file is not a readable XLSX workbook or CSV file'],
+  unclosed_quote: [422, 'A quoted CSV cell has no closing quote; limit is the number of its row'],
+  empty_sheet: [422, 'The file has no heading row'],
+  sheet_too_large: [422, `The workbook unpacks to more than ${LIMITS.importUnpackedBytes} bytes`],
+  too_many_rows: [422, `A sheet has at most ${LIMITS.importRows} rows below its headings`],
+  too_many_columns: [422, `A sheet has at most ${LIMITS.importColumns} columns`],
+  column_not_found: [422, 'The file has no column with this heading'],
+  too_many_photos: [422, `A product has at most ${LIMITS.productPhotos} photos`],
+  product_deleted: [422, 'The product was deleted'],
+  bulk_edit_not_applied: [422, 'Only an applied bulk edit can be undone'],
 
   rate_limited: [429, 'The rate limit is exceeded'],
   internal_error: [500, 'The server failed to handle the request'],
@@ -91,6 +102,8 @@ export const VALUE_ERROR_CODES = [
   'too_big',
   'too_many',
   'duplicate',
+  'unknown_unit',
+  'other_currency',
 ] as const;
 
 export type FieldErrorCode = ErrorCode | (typeof VALUE_ERROR_CODES)[number];

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { exceedsAmountLimit, isNegative, isPositive, normalizeMoney } from '../rules/money';
 import { countCodePoints, hasInvalidCharacters, isBlank, stripDirectionMarks } from '../rules/text';
+import { ERRORS, VALUE_ERROR_CODES, type ErrorCode } from './errorCodes';
 import { LIMITS } from './limits';
 import { reportAs } from './validation';
 
@@ -67,3 +68,4 @@ export const queryBooleanField = z.union([z.boolean(), z.stringbool()]);
 
 export const moneySchema = z.string().regex(/^-?\d+\.\d{2}$/);
 export const timestampSchema = z.iso.datetime();
+export const fieldErrorCodeSchema = z.enum([...(Object.keys(ERRORS) as ErrorCode[]), ...VALUE_ERROR_CODES]);

@@ -1,8 +1,11 @@
 import type { z } from 'zod';
 import { accountRoutes } from './accounts';
+import { bulkEditRoutes } from './bulkEdits';
 import { changeRoutes } from './changes';
+import { exportRoutes } from './exports';
 import { financeRoutes } from './finance';
 import { homeRoutes } from './home';
+import { importRoutes } from './imports';
 import { notificationRoutes } from './notifications';
 import { orderRoutes } from './orders';
 import { productRoutes } from './products';
@@ -26,6 +29,9 @@ export const routes = {
   ...warehouseRoutes,
   ...productRoutes,
   ...stockRoutes,
+  ...importRoutes,
+  ...exportRoutes,
+  ...bulkEditRoutes,
   ...changeRoutes,
   ...orderRoutes,
   ...financeRoutes,
