@@ -104,6 +104,8 @@ export const VALUE_ERROR_CODES = [
   'duplicate',
   'unknown_unit',
   'other_currency',
+  'extra_cells',
+  'converted_cell',
 ] as const;
 
 export type FieldErrorCode = ErrorCode | (typeof VALUE_ERROR_CODES)[number];

@@ -31,6 +31,8 @@ const importOptionsInput = z.object({
   /** A field or a warehouse that is left out is matched by its usual names. */
   columns: z.partialRecord(importFieldSchema, headingChoiceSchema).optional(),
   warehouseColumns: z.record(idField, headingChoiceSchema).optional(),
+  /** One of the preview's `sheetNames`. The default is the first sheet with known headings. */
+  sheetName: z.string().optional(),
   defaultUnit: z.enum(UNITS).optional(),
   defaultCategory: z.enum(CATEGORIES).optional(),
   warehouseId: idField.optional(),
@@ -93,6 +95,9 @@ export type ImportSample = z.output<typeof importSampleSchema>;
 const importPreviewSchema = z
   .object({
     id: idField,
+    /** The sheet that was read, and all of the workbook's sheets with data. null and empty for CSV. */
+    sheetName: z.string().nullable(),
+    sheetNames: z.array(z.string()),
     headingRow: z.int(),
     headings: z.array(z.string()),
     columns: z.record(importFieldSchema, headingChoiceSchema),
