@@ -2,6 +2,7 @@ import type { Server } from 'node:http';
 import type { Context } from './context';
 import { createDatabase } from './db/database';
 import { createPool } from './db/pool';
+import { trackConnections } from './http/drain';
 import { createExpressApp } from './http/expressApp';
 import { startJobRunner } from './jobs/runner';
 import { createLiveServer } from './live/liveServer';
@@ -13,8 +14,8 @@ import type { Services } from './services';
 import type { Settings } from './settings';
 import { createStoreQueue } from './writes/storeQueue';
 
-/** One connection each listens for jobs and for live updates; the rest run their queries. */
-const BACKGROUND_POOL_SIZE = 4;
+/** The two job runners and live updates each hold a listening connection; the rest run their queries. */
+const BACKGROUND_POOL_SIZE = 5;
 
 interface ApplicationOptions {
   settings: Settings;
@@ -41,7 +42,7 @@ export async function attachApplication(
 
   const live = createLiveServer(
     (token) => authenticateUser(context, token),
-    createPostgresAdapter(backgroundPool, logger),
+    createPostgresAdapter(backgroundPool, logger, () => live.reconnectSockets()),
   );
   const context: Context = {
     ...services,
@@ -56,11 +57,14 @@ export async function attachApplication(
   const backend = { context, handlers, authenticateUser };
   httpServer.on('request', createExpressApp({ backend, settings, logger, webAppDirectory }));
   live.attach(httpServer);
-  const jobRunner = await startJobRunner(context, backgroundPool);
+  const connections = trackConnections(httpServer);
+  const jobRunner = startJobRunner(context, backgroundPool);
 
   return {
     context,
     async close() {
+      await connections.drainRequests();
+      connections.destroyConnections();
       await live.close();
       await jobRunner.stop();
       await Promise.all([requestPool.end(), backgroundPool.end()]);

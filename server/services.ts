@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { Logger } from 'winston';
 import type { Language } from '@midmak/domain/contract/accounts';
 import type { Device, Notification } from '@midmak/domain/contract/notifications';
@@ -13,11 +14,16 @@ export interface Mailer {
   sendMail(mail: Mail): Promise<void>;
 }
 
+export interface FileStream {
+  stream: Readable;
+  size: number;
+}
+
 export interface FileStore {
   /** Resolves once the whole file is durable. */
   writeFile(key: string, content: Uint8Array): Promise<void>;
   /** Resolves with null for an unknown key. */
-  readFile(key: string): Promise<Uint8Array | null>;
+  readFile(key: string): Promise<FileStream | null>;
   deleteFile(key: string): Promise<void>;
 }
 

@@ -30,6 +30,11 @@ function isSecureOrigin(address: string): boolean {
   return protocol === 'https:' || LOOPBACK_HOSTNAME.test(hostname);
 }
 
+function hasCredentials(address: string): boolean {
+  const { username, password } = new URL(address);
+  return username !== '' || password !== '';
+}
+
 const httpUrlSetting = z.url({ protocol: /^https?$/, abort: true });
 const originSetting = httpUrlSetting
   .refine(isSecureOrigin, 'must be https, or http on loopback')
@@ -43,7 +48,7 @@ const environmentSchema = z
     DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a PostgreSQL connection URL'),
     DATABASE_POOL_SIZE: countSetting.min(4).default(10),
     HOST: z.string().default('localhost'),
-    PORT: countSetting.min(1).max(65_535).default(3000),
+    PORT: countSetting.min(0).max(65_535).default(3000),
     PUBLIC_URL: originSetting,
     APP_URL: originSetting.optional(),
     AUTH_SECRET: secretSetting,
@@ -53,10 +58,14 @@ const environmentSchema = z
     FILES_DIR: z.string(),
     RATE_LIMIT_PER_MINUTE: countSetting.min(1).default(1200),
     TRUSTED_PROXY_COUNT: countSetting.min(0).default(0),
-    WEBHOOK_URL: httpUrlSetting.optional(),
+    // fetch refuses such an address, with an error that would put it in the logs.
+    WEBHOOK_URL: httpUrlSetting
+      .refine((address) => !hasCredentials(address), 'must not contain a user name or password')
+      .optional(),
     WEBHOOK_SECRET: z
       .string()
-      .regex(/^whsec_[A-Za-z0-9+/]{32,}={0,2}$/, 'must be whsec_ and at least 24 bytes in base64')
+      .regex(/^whsec_.{32,}$/, { error: 'must be whsec_ and at least 24 bytes in base64', abort: true })
+      .refine((secret) => z.regexes.base64.test(secret.replace('whsec_', '')), 'must be padded base64')
       .optional(),
   })
   .refine((environment) => !environment.WEBHOOK_URL || environment.WEBHOOK_SECRET, {
@@ -65,16 +74,29 @@ const environmentSchema = z
   });
 
 /** Throws an error that names every missing or invalid variable, and never its value. */
-export function readSettings(environment: NodeJS.ProcessEnv): ProductionSettings {
+function parseEnvironment<Values>(schema: z.ZodType<Values>, environment: NodeJS.ProcessEnv): Values {
   const definedVariables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const result = environmentSchema.safeParse(definedVariables, {
+  const result = schema.safeParse(definedVariables, {
     error: (issue) => (issue.input === undefined ? 'is not set' : undefined),
   });
   if (!result.success) {
     const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
     throw new Error(`Invalid settings:\n${lines.join('\n')}`);
   }
-  const values = result.data;
+  return result.data;
+}
+
+/** The settings of the staff command line. */
+export function readClientSettings(
+  environment: NodeJS.ProcessEnv,
+): Pick<Settings, 'publicUrl' | 'platformApiKey'> {
+  const schema = z.object({ PUBLIC_URL: originSetting, PLATFORM_API_KEY: secretSetting });
+  const values = parseEnvironment(schema, environment);
+  return { publicUrl: values.PUBLIC_URL, platformApiKey: values.PLATFORM_API_KEY };
+}
+
+export function readSettings(environment: NodeJS.ProcessEnv): ProductionSettings {
+  const values = parseEnvironment(environmentSchema, environment);
   return {
     databaseUrl: values.DATABASE_URL,
     databasePoolSize: values.DATABASE_POOL_SIZE,

@@ -25,7 +25,7 @@ export const changeRoutes = {
     input: z.object({
       cursor: z
         .string()
-        .regex(/^\d{1,15}(\.\d{1,15}){4}$/)
+        .regex(/^\d{1,15}(\.\d{1,15}){4}(_[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12})?$/)
         .optional(),
       limit: pageInput.shape.limit.unwrap().default(LIMITS.pageSize),
     }),

@@ -22,7 +22,7 @@ export const ERRORS = {
   validation_failed: [422, 'The input is invalid'],
   idempotency_key_reused: [422, 'The Idempotency-Key was already used with different input'],
   external_id_reused: [422, 'The externalId was already used with different input'],
-  cursor_expired: [422, 'The cursor is ahead of the store; read the changes from the start'],
+  cursor_expired: [422, 'The cursor has expired; read the changes from the start'],
   token_invalid: [422, 'The password token is unknown, used or expired'],
   password_incorrect: [422, 'The password is incorrect'],
   password_required: [422, 'The password is required to replace the saved IBAN'],

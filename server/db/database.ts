@@ -1,6 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
-import { classifyQueryError, DatabaseUnavailableError } from './pool';
+import { classifyQueryError, DatabaseUnavailableError, isConnectionUnusable } from './pool';
 import type { DB } from './schema.generated';
 
 /** The connection pool or a transaction. */
@@ -24,12 +24,18 @@ function createPreparingPool(pool: pg.Pool): PostgresPool {
       const client = await pool.connect().catch((error: unknown) => {
         throw new DatabaseUnavailableError(error);
       });
-      const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-        client.query({ name: getStatementName(text), text, values }).catch((error: unknown) => {
-          throw classifyQueryError(error);
-        });
+      let fatalError: DatabaseUnavailableError | undefined;
+      const query = async (text: string, values: unknown[]): Promise<pg.QueryResult> => {
+        if (fatalError) throw fatalError;
+        try {
+          return await client.query({ name: getStatementName(text), text, values });
+        } catch (error) {
+          if (isConnectionUnusable(error)) fatalError = new DatabaseUnavailableError(error);
+          throw fatalError ?? classifyQueryError(error);
+        }
+      };
       // The type's other overload of `query` is for cursors, which the dialect is not configured to use.
-      return { query, release: () => client.release() } as unknown as PostgresPoolClient;
+      return { query, release: () => client.release(fatalError) } as unknown as PostgresPoolClient;
     },
     end: () => pool.end(),
   };

@@ -6,6 +6,7 @@ import { catalogueTables } from './migrations/catalogue';
 import { financeTables } from './migrations/finance';
 import { messageTables } from './migrations/messages';
 import { orderTables } from './migrations/orders';
+import { recoveryTables } from './migrations/recovery';
 
 /** Applied in the order of their names. A released migration is never edited. */
 const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -14,6 +15,7 @@ const MIGRATION_SCRIPTS: Record<string, string> = {
   '003_orders': orderTables,
   '004_finance': financeTables,
   '005_messages': messageTables,
+  '006_recovery': recoveryTables,
 };
 
 async function getMigrations(): Promise<Record<string, Migration>> {
@@ -40,7 +42,9 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
   const pool = new pg.Pool({ connectionString: databaseUrl, max: 2, connectionTimeoutMillis: 10_000 });
   // A lost connection rejects the running query, which fails the migration.
   pool.on('error', () => undefined).on('connect', (client) => client.on('error', () => undefined));
-  const lockClient = await pool.connect();
+  const lockClient = await pool.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new Error(`Cannot connect to DATABASE_URL: ${error.message || error.code}`, { cause: error });
+  });
   try {
     await assertUtf8Encoding(lockClient);
     await lockClient.query("select pg_advisory_lock(hashtext('midmak_migrations'))");

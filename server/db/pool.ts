@@ -15,6 +15,12 @@ const SESSION_SETTINGS = {
 /** SQLSTATE classes and codes for a lost connection, exhausted resources, a timeout or a deadlock. */
 const TRANSIENT_SQLSTATE = /^(08|53|57|40|55P03|25P03|25006)/;
 
+/**
+ * Besides a terminated session: a primary that became read-only (25006), and a prepared statement whose
+ * result columns a newer instance has migrated (0A000). Both last as long as the connection.
+ */
+const UNUSABLE_CONNECTION_SQLSTATE = /^(08|57P|25P03|25006|0A000)/;
+
 /** The database cannot serve the request now, and a retry may succeed. */
 export class DatabaseUnavailableError extends Error {
   constructor(cause: unknown) {
@@ -27,6 +33,10 @@ export class DatabaseUnavailableError extends Error {
 export function classifyQueryError(error: unknown): unknown {
   const isStatementError = error instanceof pg.DatabaseError && !TRANSIENT_SQLSTATE.test(error.code ?? '');
   return isStatementError ? error : new DatabaseUnavailableError(error);
+}
+
+export function isConnectionUnusable(error: unknown): boolean {
+  return !(error instanceof pg.DatabaseError) || UNUSABLE_CONNECTION_SQLSTATE.test(error.code ?? '');
 }
 
 /** Counters become numbers and times become ISO strings. Amounts stay strings. */
@@ -44,7 +54,10 @@ export function createPool(databaseUrl: string, size: number, logger: Logger): p
     max: size,
     connectionTimeoutMillis: 5000,
     idleTimeoutMillis: 60_000,
+    // These detect a database host that vanished without closing its connections.
+    query_timeout: 65_000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     types: createTypeParsers(),
     options: Object.entries(SESSION_SETTINGS)
       .map(([name, value]) => `-c ${name}=${value}`)

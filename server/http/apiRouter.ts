@@ -1,14 +1,16 @@
+import { pipeline } from 'node:stream/promises';
 import { Router, type Request, type RequestHandler, type Response } from 'express';
 import { createFieldError } from '@midmak/domain/contract/errors';
-import { fileOutput, fillPath, type FileOutput, type Route } from '@midmak/domain/contract/route';
+import { fileOutput, fillPath, type Route } from '@midmak/domain/contract/route';
 import { routes, type RouteName } from '@midmak/domain/contract/routes';
 import { parseInput } from '@midmak/domain/contract/validation';
 import { createAccessControl, getCaller, type AccessSettings } from './accessControl';
-import { createBodyParsers } from './bodyParsers';
-import type { ApiRequest, Backend, Handler } from './handlers';
+import type { ApiRequest, Backend, FileResponse, Handler, UploadedFile } from './handlers';
+import { parseJsonBody } from './jsonBody';
+import { createMultipartReader } from './multipartBody';
 import { createRefreshCookie } from './refreshCookie';
 
-const MAX_IDEMPOTENCY_KEY_LENGTH = 200;
+export const MAX_IDEMPOTENCY_KEY_LENGTH = 200;
 
 function readIdempotencyKey(request: Request): string | undefined {
   const key = request.get('Idempotency-Key') || undefined;
@@ -18,17 +20,24 @@ function readIdempotencyKey(request: Request): string | undefined {
   return key;
 }
 
-function sendFile(response: Response, file: FileOutput): void {
+async function sendFile(response: Response, file: FileResponse): Promise<void> {
   if (file.fileName) response.attachment(file.fileName);
   if (file.isPublic) response.setHeader('Cache-Control', 'public, max-age=31536000, immutable');
   // The marketplace's storefront shows these files from its own origin.
   response.setHeader('Cross-Origin-Resource-Policy', 'cross-origin');
-  response.type(file.contentType).send(file.content);
+  response.type(file.contentType);
+  if (!('stream' in file.content)) return void response.send(file.content);
+
+  response.setHeader('Content-Length', file.content.size);
+  await pipeline(file.content.stream, response).catch((error: NodeJS.ErrnoException) => {
+    // Any other error means that the client has closed the connection.
+    if (error.syscall === 'read') throw error;
+  });
 }
 
-function sendOutput(response: Response, route: Route, output: unknown): void {
+async function sendOutput(response: Response, route: Route, output: unknown): Promise<void> {
   response.status(route.status ?? 200).setHeader('Cache-Control', 'no-store');
-  if (route.output === fileOutput) sendFile(response, output as FileOutput);
+  if (route.output === fileOutput) await sendFile(response, output as FileResponse);
   else if (output === undefined) response.end();
   else response.json(output);
 }
@@ -45,23 +54,34 @@ export function createApiRouter<Context>(
     const handler = backend.handlers[routeName] as Handler<Context, RouteName> | undefined;
     if (!handler) continue;
 
-    const handleRequest: RequestHandler = async (request, response) => {
+    const callHandler = async (
+      request: Request,
+      response: Response,
+      file?: UploadedFile,
+    ): Promise<unknown> => {
       const fields: unknown = route.method === 'GET' ? request.query : request.body;
-      const output = await handler(backend.context, {
+      return handler(backend.context, {
         routeName,
         input: parseInput(route.input, { ...(fields as object), ...request.params }) as ApiRequest['input'],
         caller: getCaller(response),
-        file: request.file && { name: request.file.originalname, content: request.file.buffer },
+        file,
         idempotencyKey: readIdempotencyKey(request),
         clientIp: request.ip ?? '',
         refreshCookie: createRefreshCookie(request, response, settings.publicUrl),
       });
-      sendOutput(response, route, output);
+    };
+    const readMultipart = route.maxFileBytes && createMultipartReader(route.maxFileBytes);
+    const handleRequest: RequestHandler = async (request, response) => {
+      const output = readMultipart
+        ? await readMultipart(request, response, (file) => callHandler(request, response, file))
+        : await callHandler(request, response);
+      await sendOutput(response, route, output);
     };
 
     const method = route.method.toLowerCase() as Lowercase<Route['method']>;
     const path = fillPath(route.path, (name) => `:"${name}"`);
-    router[method](path, ...accessControl[route.access], ...createBodyParsers(route), handleRequest);
+    const bodyParsers = route.method === 'GET' || readMultipart ? [] : [parseJsonBody];
+    router[method](path, ...accessControl[route.access], ...bodyParsers, handleRequest);
   }
   return router;
 }

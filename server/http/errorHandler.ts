@@ -15,8 +15,7 @@ function convertToApiError(error: unknown): ApiError {
 }
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
-  return (error: Error, _request, response, next) => {
-    if (response.headersSent) return next(error);
+  return (error: Error, _request, response, _next) => {
     const apiError = convertToApiError(error);
     if (apiError.status >= 500) {
       // Only the stack: the other properties of a PostgreSQL error quote row values.
@@ -25,6 +24,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
         error: error.stack,
       });
     }
+    if (response.headersSent) return void response.destroy();
     if (apiError.status === 429 || apiError.status === 503) {
       response.setHeader('Retry-After', apiError.retryAfterSeconds ?? DEFAULT_RETRY_AFTER_SECONDS);
     }

@@ -1,4 +1,6 @@
+import type { FileOutput } from '@midmak/domain/contract/route';
 import type { ParsedInput, RouteName, RouteOutput, Routes } from '@midmak/domain/contract/routes';
+import type { FileStream } from '../services';
 
 export interface UserCaller {
   userId: string;
@@ -38,10 +40,17 @@ export interface ApiRequest<Name extends RouteName = RouteName> {
   refreshCookie: RefreshCookie;
 }
 
+export interface FileResponse extends Omit<FileOutput, 'content'> {
+  content: Uint8Array | FileStream;
+}
+
+type HandlerOutput<Name extends RouteName> =
+  RouteOutput<Name> extends FileOutput ? FileResponse : RouteOutput<Name>;
+
 export type Handler<Context, Name extends RouteName> = (
   context: Context,
   request: ApiRequest<Name>,
-) => RouteOutput<Name> | Promise<RouteOutput<Name>>;
+) => HandlerOutput<Name> | Promise<HandlerOutput<Name>>;
 
 export type Handlers<Context> = { [Name in RouteName]: Handler<Context, Name> };
 

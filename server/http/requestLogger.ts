@@ -19,7 +19,8 @@ export function createRequestLogger(logger: Logger): RequestHandler {
         requestId,
         method,
         path,
-        status: response.statusCode,
+        // Null when the client closed the connection before the answer.
+        status: response.headersSent ? response.statusCode : null,
         durationMs,
       });
     });

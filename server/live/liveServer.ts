@@ -13,6 +13,8 @@ const MAX_SOCKET_AGE_MS = 15 * 60_000;
 interface LiveServer extends LiveUpdates {
   /** Call after the HTTP server has its request listener. */
   attach(httpServer: HttpServer): void;
+  /** Drops this instance's sockets. Their clients reconnect, authenticate again and refetch. */
+  reconnectSockets(): void;
   /** Also closes the HTTP server, and resolves when its last request has finished. */
   close(): Promise<void>;
 }
@@ -49,7 +51,8 @@ export function createLiveServer(
     }
   });
   io.on('connection', (socket) => {
-    const expiryTimer = setTimeout(() => socket.disconnect(true), MAX_SOCKET_AGE_MS);
+    // A client reconnects by itself when its transport closes, and not after `disconnect`.
+    const expiryTimer = setTimeout(() => socket.conn.close(), MAX_SOCKET_AGE_MS);
     socket.on('disconnect', () => clearTimeout(expiryTimer));
   });
 
@@ -70,6 +73,9 @@ export function createLiveServer(
     },
     disconnectSessions(sessionIds) {
       for (const sessionId of sessionIds) io.in(`session:${sessionId}`).disconnectSockets(true);
+    },
+    reconnectSockets() {
+      for (const socket of io.sockets.sockets.values()) socket.conn.close();
     },
     close() {
       for (const storeId of pendingHints.keys()) flushHint(storeId);

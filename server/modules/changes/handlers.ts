@@ -12,6 +12,7 @@ import type { DB } from '../../db/schema.generated';
 import { mapOrderRow, selectOrderDetails } from '../orders/queries';
 import { mapProductRow, selectProducts } from '../products/queries';
 import { selectWarehouses } from '../warehouses/queries';
+import { appendCheckpoint, verifyCheckpoint } from './checkpoints';
 
 interface StreamRange {
   storeId: string;
@@ -48,7 +49,8 @@ export const changeHandlers = {
       .select(['revision', 'productCount'])
       .where('id', '=', storeId)
       .executeTakeFirstOrThrow();
-    const cursor = decodeFeedCursor(input.cursor, store.revision);
+    const position = input.cursor && (await verifyCheckpoint(context, storeId, input.cursor));
+    const cursor = decodeFeedCursor(position, store.revision);
     const range = { storeId, baseRevision: cursor.baseRevision, storeRevision: store.revision, limit };
 
     const productRows = await readStream(
@@ -70,12 +72,17 @@ export const changeHandlers = {
 
     const products = cutFeedStream(productRows, limit, store.revision);
     const orders = cutFeedStream(orderRows, limit, store.revision);
+    const nextPosition = encodeFeedCursor({
+      ...cursor,
+      products: products.position,
+      orders: orders.position,
+    });
     return {
       products: products.rows.map(({ revision: _revision, ...row }) => mapProductRow(context, row)),
       orders: orders.rows.map((row) => mapOrderRow(context, row)),
       warehouses,
       productCount: store.productCount,
-      cursor: encodeFeedCursor({ ...cursor, products: products.position, orders: orders.position }),
+      cursor: await appendCheckpoint(context, storeId, nextPosition),
       hasMore: products.hasMore || orders.hasMore,
     };
   },

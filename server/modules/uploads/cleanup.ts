@@ -7,17 +7,32 @@ export async function deleteUploadFiles(context: Context, uploadId: string): Pro
   for (const variant of FILE_VARIANTS) await context.fileStore.deleteFile(getFileKey(uploadId, variant));
 }
 
-/** Deletes the uploads that no record refers to and that were last used before `cutoff`. */
+/**
+ * Deletes the uploads that no record refers to and that were last used before `cutoff`, and the files of
+ * uploads that were interrupted before it. An id stays in `pending_uploads` until its files are gone.
+ */
 export async function deleteUnusedUploads(context: Context, cutoff: string): Promise<void> {
-  const { rows } = await sql<{ id: string }>`
+  const { db } = context;
+  await sql`
     with used (id) as (
       select unnest(photo_ids) from products
       union all select unnest(attachment_ids) from ticket_messages
       union all select proof_upload_id from orders where proof_upload_id is not null
+    ), deleted as (
+      delete from uploads
+      where last_used_at < ${cutoff} and not exists (select from used where used.id = uploads.id)
+      returning id, last_used_at
     )
-    delete from uploads
-    where last_used_at < ${cutoff} and not exists (select from used where used.id = uploads.id)
-    returning id
-  `.execute(context.db);
-  for (const { id } of rows) await deleteUploadFiles(context, id);
+    insert into pending_uploads (id, created_at) select id, last_used_at from deleted
+  `.execute(db);
+
+  const orphans = await db
+    .selectFrom('pendingUploads')
+    .select('id')
+    .where('createdAt', '<', cutoff)
+    .execute();
+  for (const { id } of orphans) {
+    await deleteUploadFiles(context, id);
+    await db.deleteFrom('pendingUploads').where('id', '=', id).execute();
+  }
 }

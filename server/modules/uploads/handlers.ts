@@ -20,6 +20,7 @@ async function storeUpload(context: Context, request: ApiRequest<'createUpload'>
   const { input, file, caller } = request;
   const { contentType, files } = await encodeUpload(file.content, input.purpose);
   const id = randomUUID();
+  await context.db.insertInto('pendingUploads').values({ id, createdAt: context.getNow() }).execute();
   try {
     for (const { variant, content } of files)
       await context.fileStore.writeFile(getFileKey(id, variant), content);
@@ -42,6 +43,7 @@ async function storeUpload(context: Context, request: ApiRequest<'createUpload'>
     request,
     async (db) => {
       await db.insertInto('uploads').values(row).execute();
+      await db.deleteFrom('pendingUploads').where('id', '=', id).execute();
     },
     { recordId: id },
   );
