@@ -33,7 +33,7 @@ const userSchema = z
   .meta({ id: 'User' });
 export type User = z.output<typeof userSchema>;
 
-const accountSchema = z.object({ user: userSchema, store: storeSchema.nullable() });
+const accountSchema = z.object({ user: userSchema, store: z.union([storeSchema, z.null()]) });
 export type Account = z.output<typeof accountSchema>;
 
 const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string().optional() });

@@ -10,4 +10,12 @@ export const systemRoutes = {
     input: emptyInput,
     output: z.object({ status: z.literal('ok') }),
   },
+  getOpenApiDocument: {
+    method: 'GET',
+    path: '/openapi.json',
+    access: 'public',
+    summary: 'Read the OpenAPI document of this API',
+    input: emptyInput,
+    output: z.looseObject({ openapi: z.string() }),
+  },
 } satisfies RouteTable;

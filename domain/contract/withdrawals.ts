@@ -60,7 +60,7 @@ export const withdrawalRoutes = {
     access: 'store',
     summary: 'Read the saved bank account, or null',
     input: emptyInput,
-    output: bankAccountSchema.nullable(),
+    output: z.union([bankAccountSchema, z.null()]),
   },
   saveBankAccount: {
     method: 'PUT',

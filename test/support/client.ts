@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { ApiError } from '@midmak/domain/contract/errors';
 import { routes } from '@midmak/domain/contract/routes';
 import { createApiClient, readOutput } from '@midmak/server/client/apiClient';
+import { assertDocumentedResponse } from './openApi';
 
 /**
  * A client that checks every output against the route table. Given a refresh token, it renews an access
@@ -10,13 +11,19 @@ import { createApiClient, readOutput } from '@midmak/server/client/apiClient';
 export function createTestClient(apiUrl, initialTokens = {}) {
   let tokens = initialTokens;
 
-  async function sendRequest(name, input = {}, options = {}) {
+  async function sendWithRenewal(name, input, options) {
     const response = await createApiClient(apiUrl, tokens.accessToken).sendRequest(name, input, options);
     if (response.status !== 401 || !tokens.refreshToken) return response;
     const renewal = await createApiClient(apiUrl).sendRequest('refreshTokens', tokens);
     if (!renewal.ok) return response;
     tokens = await renewal.json();
     return createApiClient(apiUrl, tokens.accessToken).sendRequest(name, input, options);
+  }
+
+  async function sendRequest(name, input = {}, options = {}) {
+    const response = await sendWithRenewal(name, input, options);
+    await assertDocumentedResponse(name, response);
+    return response;
   }
 
   async function callRoute(name, input, options) {
