@@ -5,7 +5,7 @@ const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['main.ts'],
+  entryPoints: ['main.ts', 'platform.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',
