@@ -11,6 +11,13 @@ export interface LiveUpdates {
   disconnectSessions(sessionIds: readonly string[]): void;
 }
 
+/** The part of the context that signs tokens and links. */
+export interface SigningContext {
+  apiUrl: string;
+  settings: Pick<Settings, 'authSecret' | 'appUrl'>;
+  getNow: Services['getNow'];
+}
+
 /** Everything that handlers and jobs share within one instance. */
 export interface Context extends Services {
   settings: Settings;

@@ -18,6 +18,7 @@ export const LIMITS = {
   ticketAttachments: 3,
   nameLength: 120,
   skuLength: 64,
+  fileNameLength: 255,
   descriptionLength: 5000,
   addressLength: 500,
   reasonLength: 500,

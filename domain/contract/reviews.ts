@@ -42,7 +42,7 @@ export const reviewRoutes = {
       ...reviewFilterInput.shape,
       cursor: z
         .string()
-        .regex(/^(unread|read)\.\d{1,15}$/)
+        .regex(/^(unread|read)(\.\d{1,15}){2}$/)
         .optional(),
     }),
     output: createPageSchema(reviewSchema),

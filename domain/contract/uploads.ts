@@ -22,7 +22,10 @@ export const uploadRoutes = {
     status: 201,
     summary: 'Upload a photo, or a PDF for a ticket',
     maxFileBytes: LIMITS.uploadBytes,
-    input: z.object({ purpose: z.enum(UPLOAD_PURPOSES), fileName: createTextField(1, 255).optional() }),
+    input: z.object({
+      purpose: z.enum(UPLOAD_PURPOSES),
+      fileName: createTextField(1, LIMITS.fileNameLength).optional(),
+    }),
     output: uploadSchema,
   },
   getUpload: {

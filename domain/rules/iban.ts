@@ -1,3 +1,4 @@
+import { createFieldError } from '../contract/errors';
 import type { BankAccount } from '../contract/withdrawals';
 import { compactCode } from './text';
 
@@ -28,4 +29,14 @@ export function groupIban(typedIban: string): string {
 
 export function isIbanReplacement(savedAccount: BankAccount | null, typedIban: string): boolean {
   return savedAccount !== null && savedAccount.iban !== compactCode(typedIban);
+}
+
+/** The mail that saving this IBAN sends, or null. The caller has verified `password` if it is given. */
+export function planIbanChangeMail(
+  savedAccount: BankAccount | null,
+  { iban, password }: { iban: string; password?: string },
+): { kind: 'iban_changed'; ibanSuffix: string } | null {
+  if (!isIbanReplacement(savedAccount, iban)) return null;
+  if (!password) throw createFieldError('password', 'password_required');
+  return { kind: 'iban_changed', ibanSuffix: iban.slice(-4) };
 }

@@ -27,6 +27,10 @@ export function isLowStock(product: ProductState): boolean {
   return product.status === 'published' && product.stockLines.some(isLineLow);
 }
 
+export function affectsLowStockCount({ before, after }: ProductChange): boolean {
+  return (before !== null && isLowStock(before)) !== isLowStock(after);
+}
+
 /** Whether the change took an active line of a published product down to its threshold. */
 export function hasTurnedLow({ before, after }: ProductChange): boolean {
   if (!before || after.status !== 'published') return false;

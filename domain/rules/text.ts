@@ -1,3 +1,5 @@
+import { LIMITS } from '../contract/limits';
+
 const DIRECTION_MARKS = /[\u061C\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
 const ARABIC_DIGITS = /[٠-٩۰-۹]/g;
 const DIACRITICS_AND_TATWEEL = /[\p{Mn}ـ]/gu;
@@ -50,4 +52,14 @@ export function splitSearchWords(query: string): string[] {
 /** One SQL LIKE pattern for each word of the query, with backslash as the escape character. */
 export function buildLikePatterns(query: string): string[] {
   return splitSearchWords(query).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+}
+
+/** What `buildLikePatterns` matches in SQL. `searchText` is already normalized. */
+export function matchesSearchQuery(searchText: string, query: string): boolean {
+  return splitSearchWords(query).every((word) => searchText.includes(word));
+}
+
+/** Removes control characters, among them the direction overrides that can disguise an extension. */
+export function cleanFileName(name: string): string {
+  return name.slice(0, LIMITS.fileNameLength).replace(/\p{C}/gu, '');
 }

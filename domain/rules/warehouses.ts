@@ -10,3 +10,9 @@ export function assertWarehouseCapacity(warehouseCount: number): void {
 export function isWarehouseDeletable(warehouse: Pick<Warehouse, 'totalUnits'>): boolean {
   return warehouse.totalUnits === 0;
 }
+
+export function assertWarehouseDeletable(warehouse: Warehouse): void {
+  if (isWarehouseDeletable(warehouse)) return;
+  const message = `The warehouse holds ${warehouse.totalUnits} units`;
+  throw new ApiError('warehouse_not_empty', { message, current: warehouse });
+}

@@ -1,6 +1,6 @@
 import type { Language } from '@midmak/domain/contract/accounts';
 import { escapeHtml } from '@midmak/domain/rules/html';
-import type { Context } from '../context';
+import type { Context, SigningContext } from '../context';
 import { derivePasswordToken } from '../modules/accounts/passwordTokens';
 import type { JobPayloads, MailContent } from './queue';
 
@@ -48,7 +48,7 @@ const TEMPLATES: Record<Language, Record<MailContent['kind'], MailTemplate>> = {
   },
 };
 
-function renderDetail(context: Context, content: MailContent): { text: string; html: string } {
+function renderDetail(context: SigningContext, content: MailContent): { text: string; html: string } {
   if (content.kind === 'iban_changed') {
     return { text: content.ibanSuffix, html: `<b>${escapeHtml(content.ibanSuffix)}</b>` };
   }
@@ -57,7 +57,7 @@ function renderDetail(context: Context, content: MailContent): { text: string; h
 }
 
 export function sendMail(
-  context: Context,
+  context: SigningContext & Pick<Context, 'mailer'>,
   { to, language, content }: JobPayloads['sendMail'],
 ): Promise<void> {
   const { subject, introduction, closing } = TEMPLATES[language][content.kind];

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { ApiError } from '@midmak/domain/contract/errors';
 import { PLATFORM_ACTOR } from '@midmak/domain/contract/orders';
-import type { Context } from '../context';
+import type { Context, SigningContext } from '../context';
 import { hashSha256, signText } from '../crypto';
 import type { Database } from '../db/database';
 import type { ApiRequest } from '../http/handlers';
@@ -29,7 +29,7 @@ export function getActorId(request: WriteRequest): string {
   return request.caller?.userId ?? PLATFORM_ACTOR;
 }
 
-function listWriteKeys(request: WriteRequest, externalKey?: ExternalKey): WriteKey[] {
+export function listWriteKeys(request: WriteRequest, externalKey?: ExternalKey): WriteKey[] {
   const keys: WriteKey[] = [];
   if (externalKey) {
     keys.push({
@@ -48,7 +48,7 @@ function listWriteKeys(request: WriteRequest, externalKey?: ExternalKey): WriteK
   return keys;
 }
 
-function hashInput(context: Context, { routeName, input, file }: WriteRequest): string {
+export function hashInput(context: SigningContext, { routeName, input, file }: WriteRequest): string {
   const fields = Object.entries(input).filter(([name]) => !SECRET_INPUT_FIELDS.includes(name));
   const text = JSON.stringify([routeName, fields, file && hashSha256(file.content)]);
   return signText(context.settings.authSecret, 'idempotency', text);

@@ -44,7 +44,7 @@ const lockStore = precompile<{ storeId: string }>()((db, param) =>
     .returning(LOCKED_COLUMNS),
 );
 
-export function markChanged(transaction: StoreTransaction, ...topics: Topic[]): void {
+export function markChanged(transaction: Pick<StoreTransaction, 'hint'>, ...topics: Topic[]): void {
   transaction.hint.topics = [...new Set([...transaction.hint.topics, ...topics])];
 }
 

@@ -13,10 +13,12 @@ export const messageTables = `
     buyer_display text not null,
     reply text,
     read_by_seller boolean not null default false,
+  read_revision bigint not null default 0,
     created_at timestamptz not null,
     foreign key (product_id, store_id) references products (id, store_id)
   );
   create index on reviews (store_id, read_by_seller, sequence) include (stars);
+  create index on reviews (store_id, read_revision);
   create index on reviews (product_id, read_by_seller, sequence) include (stars);
 
   create table tickets (

@@ -1,20 +1,20 @@
 import { createSecretKey, type KeyObject } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import { ApiError } from '@midmak/domain/contract/errors';
-import type { Context } from '../../context';
+import type { SigningContext } from '../../context';
 
 const LIFETIME_SECONDS = 15 * 60;
 
 /** Given a string, jsonwebtoken first tries to parse it as a public key, which is slow. */
-function getSigningKey(context: Context): KeyObject {
+function getSigningKey(context: SigningContext): KeyObject {
   return createSecretKey(context.settings.authSecret, 'utf8');
 }
 
-function getEpochSeconds(context: Context): number {
+function getEpochSeconds(context: SigningContext): number {
   return Math.floor(Date.parse(context.getNow()) / 1000);
 }
 
-export function signAccessToken(context: Context, sessionId: string): string {
+export function signAccessToken(context: SigningContext, sessionId: string): string {
   return jwt.sign({ sid: sessionId, iat: getEpochSeconds(context) }, getSigningKey(context), {
     algorithm: 'HS256',
     expiresIn: LIFETIME_SECONDS,
@@ -22,7 +22,7 @@ export function signAccessToken(context: Context, sessionId: string): string {
 }
 
 /** Returns the id of the token's session. */
-export function verifyAccessToken(context: Context, accessToken: string): string {
+export function verifyAccessToken(context: SigningContext, accessToken: string): string {
   try {
     const payload = jwt.verify(accessToken, getSigningKey(context), {
       algorithms: ['HS256'],

@@ -45,7 +45,7 @@ export const accountHandlers = {
         .returning('id')
         .executeTakeFirst();
       if (!inserted) throw createFieldError('email', 'email_taken');
-      await issuePasswordToken({ ...context, db }, { email, language }, 'welcome', id);
+      await issuePasswordToken({ ...context, db }, { email, language, kind: 'welcome' }, id);
     });
     return { userId, token: derivePasswordToken(context, userId) };
   },

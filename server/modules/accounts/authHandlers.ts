@@ -1,42 +1,23 @@
-import type { Tokens } from '@midmak/domain/contract/accounts';
 import { ApiError } from '@midmak/domain/contract/errors';
+import { planPasswordMail } from '@midmak/domain/rules/accounts';
 import type { Context, ModuleHandlers } from '../../context';
 import type { ApiRequest } from '../../http/handlers';
 import { hashPassword, verifyPassword } from './passwords';
 import { consumePasswordToken, getTokenRecipient, issuePasswordToken } from './passwordTokens';
 import { findUserByEmail, getAccount } from './queries';
-import { deleteUserSessions, endSession, rotateSession, SESSION_IDLE_DAYS, startSession } from './sessions';
-
-/** With `cookie`, the refresh token travels as a cookie and is left out of the body. */
-function deliverTokens(
-  request: ApiRequest<'signIn' | 'confirmPasswordReset' | 'refreshTokens'>,
-  tokens: Required<Tokens>,
-): Tokens {
-  if (!request.input.cookie) return tokens;
-  request.refreshCookie.write(tokens.refreshToken, SESSION_IDLE_DAYS);
-  return { accessToken: tokens.accessToken };
-}
-
-function readRefreshToken({ input, refreshCookie }: ApiRequest<'refreshTokens' | 'signOut'>): string {
-  return (input.cookie ? refreshCookie.read() : input.refreshToken) ?? '';
-}
+import { deliverTokens, readRefreshToken } from './refreshTokens';
+import { deleteUserSessions, endSession, rotateSession, startSession } from './sessions';
 
 async function mailPasswordLink(
   context: Context,
   request: ApiRequest<'signUp' | 'requestPasswordReset'>,
 ): Promise<void> {
-  const { email } = request.input;
-  const user = await findUserByEmail(context, email);
-  const isMailDue = user !== undefined || request.routeName === 'signUp';
+  const { routeName, input, clientIp } = request;
+  const mail = planPasswordMail(routeName, input, await findUserByEmail(context, input.email));
   // A reset for an unknown address sends nothing, so it must not use up that address's mails.
-  const isAllowed = await context.attemptLimiters.reserveMail(isMailDue ? email : '', request.clientIp);
-  if (!isMailDue || !isAllowed) return;
-
-  const language = request.input.language ?? user?.language ?? 'ar';
-  const kind = user?.passwordHash ? 'password_reset' : 'welcome';
-  await context.db
-    .transaction()
-    .execute((db) => issuePasswordToken({ ...context, db }, { email, language }, kind));
+  const isAllowed = await context.attemptLimiters.reserveMail(mail?.email ?? '', clientIp);
+  if (!mail || !isAllowed) return;
+  await context.db.transaction().execute((db) => issuePasswordToken({ ...context, db }, mail));
 }
 
 export const authHandlers = {

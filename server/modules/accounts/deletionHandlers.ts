@@ -1,5 +1,9 @@
 import type { DeletionCheck } from '@midmak/domain/contract/accounts';
-import { assertAccountDeletable, checkAccountDeletion } from '@midmak/domain/rules/accounts';
+import {
+  assertAccountDeletable,
+  checkAccountDeletion,
+  planSettlementTicket,
+} from '@midmak/domain/rules/accounts';
 import { ZERO_MONEY } from '@midmak/domain/rules/money';
 import type { Context, ModuleHandlers } from '../../context';
 import { writeOnce } from '../../writes/idempotency';
@@ -8,6 +12,7 @@ import { getFinanceSummary } from '../finance/queries';
 import { hasOpenOrders } from '../orders/openOrders';
 import { announceProductChanges } from '../products/save';
 import { openTicket } from '../tickets/save';
+import { deleteAttachmentRows, deleteUploadFiles } from '../uploads/cleanup';
 import { assertOwnPassword } from './passwords';
 import { deleteUserPasswordTokens } from './passwordTokens';
 import { deleteUserSessions } from './sessions';
@@ -46,15 +51,8 @@ async function closeStore(transaction: StoreTransaction, balance: string): Promi
   }
   await db.updateTable('stores').set({ closedAt: now }).where('id', '=', storeId).execute();
 
-  if (balance === ZERO_MONEY) return;
-  const amount = `${balance} ${store.currency}`;
-  await openTicket(transaction, {
-    subject: 'تسوية رصيد حساب محذوف | Settle the balance of a deleted account',
-    category: 'payment',
-    orderId: null,
-    body: `حُذف حساب البائع وبقي رصيد يحتاج إلى تسوية.\nThe seller deleted the account. The balance to settle is ${amount}.`,
-    attachmentIds: [],
-  });
+  const ticket = planSettlementTicket(balance, store.currency);
+  if (ticket) await openTicket(transaction, ticket);
 }
 
 /** Resolves with the ids of the ended sessions. */
@@ -76,11 +74,13 @@ export const deletionHandlers = {
     await assertOwnPassword(context, request, request.input.password);
 
     let endedSessionIds: string[] = [];
+    let attachmentIds: string[] = [];
     if (storeId) {
       await writeStore(context, request, { storeId }, async (transaction) => {
         const check = await getDeletionCheck(transaction, storeId);
         assertAccountDeletable(check, request.input.expectedBalance);
         await closeStore(transaction, check.balance);
+        attachmentIds = await deleteAttachmentRows(transaction);
         endedSessionIds = await eraseUser(transaction, userId);
       });
     } else {
@@ -89,5 +89,6 @@ export const deletionHandlers = {
       });
     }
     context.live.disconnectSessions(endedSessionIds);
+    for (const id of attachmentIds) await deleteUploadFiles(context, id);
   },
 } satisfies ModuleHandlers;

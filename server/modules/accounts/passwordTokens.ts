@@ -1,37 +1,29 @@
 import { randomUUID } from 'node:crypto';
-import type { Language } from '@midmak/domain/contract/accounts';
 import { createFieldError } from '@midmak/domain/contract/errors';
-import { addHours } from '@midmak/domain/rules/time';
-import type { Context } from '../../context';
+import { getPasswordTokenExpiry, type PasswordMail } from '@midmak/domain/rules/accounts';
+import type { Context, SigningContext } from '../../context';
 import { hashSha256, signText } from '../../crypto';
 import { queueJob } from '../../jobs/queue';
 
-const LIFETIME_HOURS = { welcome: 72, password_reset: 2 };
+type Recipient = Omit<PasswordMail, 'kind'>;
 
-interface Recipient {
-  email: string;
-  language: Language;
-}
-
-export function derivePasswordToken(context: Context, tokenSeed: string): string {
+export function derivePasswordToken(context: SigningContext, tokenSeed: string): string {
   return signText(context.settings.authSecret, 'password-token', tokenSeed);
 }
 
 /** Stores the token's hash and queues its mail. `context.db` must be a transaction. */
 export async function issuePasswordToken(
   context: Context,
-  { email, language }: Recipient,
-  kind: keyof typeof LIFETIME_HOURS,
+  { email, language, kind }: PasswordMail,
   tokenSeed: string = randomUUID(),
-): Promise<string> {
+): Promise<void> {
   const token = derivePasswordToken(context, tokenSeed);
-  const expiresAt = addHours(context.getNow(), LIFETIME_HOURS[kind]);
+  const expiresAt = getPasswordTokenExpiry(kind, context.getNow());
   await context.db
     .insertInto('passwordTokens')
     .values({ tokenHash: hashSha256(token), email, language, expiresAt })
     .execute();
   await queueJob(context.db, 'sendMail', { to: email, language, content: { kind, tokenSeed } });
-  return token;
 }
 
 export async function getTokenRecipient(context: Context, token: string): Promise<Recipient> {

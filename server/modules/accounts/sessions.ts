@@ -1,22 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import type { Tokens } from '@midmak/domain/contract/accounts';
 import { ApiError } from '@midmak/domain/contract/errors';
-import { idField } from '@midmak/domain/contract/fields';
 import { addHours } from '@midmak/domain/rules/time';
 import type { Context } from '../../context';
-import { isSameSecret, signText } from '../../crypto';
 import { precompile } from '../../db/precompile';
 import type { UserCaller } from '../../http/handlers';
-import { signAccessToken, verifyAccessToken } from './accessTokens';
-
-export const SESSION_IDLE_DAYS = 90;
-
-/** A refresh token is derived from these values and the secret, so none is stored. */
-interface TokenSource {
-  id: string;
-  salt: string;
-  generation: number;
-}
+import { verifyAccessToken } from './accessTokens';
+import {
+  issueTokens,
+  parseSessionId,
+  SESSION_IDLE_DAYS,
+  verifyRefreshToken,
+  type TokenSource,
+} from './refreshTokens';
 
 const selectCaller = precompile<{ sessionId: string }>()((db, param) =>
   db
@@ -33,34 +29,20 @@ export async function authenticateUser(context: Context, accessToken: string): P
   return caller;
 }
 
-function deriveRefreshToken(context: Context, { id, salt, generation }: TokenSource): string {
-  return `${id}.${generation}.${signText(context.settings.authSecret, 'refresh-token', `${salt}.${generation}`)}`;
-}
-
-function issueTokens(context: Context, source: TokenSource): Required<Tokens> {
-  return {
-    accessToken: signAccessToken(context, source.id),
-    refreshToken: deriveRefreshToken(context, source),
-  };
-}
-
 function getExpiry(context: Context): string {
   return addHours(context.getNow(), SESSION_IDLE_DAYS * 24);
 }
 
-/** Resolves with the token's own generation, which may be older than the session's. */
-async function verifyRefreshToken(context: Context, refreshToken: string): Promise<TokenSource | undefined> {
-  const [id = '', generation] = refreshToken.split('.');
-  if (!idField.safeParse(id).success) return undefined;
+async function findTokenSource(context: Context, refreshToken: string): Promise<TokenSource | undefined> {
+  const id = parseSessionId(refreshToken);
+  if (!id) return undefined;
   const session = await context.db
     .selectFrom('sessions')
     .select(['id', 'salt'])
     .where('id', '=', id)
     .where('expiresAt', '>', context.getNow())
     .executeTakeFirst();
-  if (!session) return undefined;
-  const source = { ...session, generation: Number(generation) };
-  return isSameSecret(refreshToken, deriveRefreshToken(context, source)) ? source : undefined;
+  return session && verifyRefreshToken(context, refreshToken, session);
 }
 
 /** Starts no session if the password has changed since `passwordHash` was read. */
@@ -93,7 +75,7 @@ async function deleteSession(context: Context, sessionId: string): Promise<void>
 
 /** A repeat gives the same successor until that successor is used. A reuse after that ends the session. */
 export async function rotateSession(context: Context, refreshToken: string): Promise<Required<Tokens>> {
-  const source = await verifyRefreshToken(context, refreshToken);
+  const source = await findTokenSource(context, refreshToken);
   if (!source) throw new ApiError('unauthorized');
 
   const generation = source.generation + 1;
@@ -111,7 +93,7 @@ export async function rotateSession(context: Context, refreshToken: string): Pro
 }
 
 export async function endSession(context: Context, refreshToken: string): Promise<void> {
-  const source = await verifyRefreshToken(context, refreshToken);
+  const source = await findTokenSource(context, refreshToken);
   if (source) await deleteSession(context, source.id);
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import type { Notification, NotificationContent } from '@midmak/domain/contract/notifications';
+import type { NotificationContent } from '@midmak/domain/contract/notifications';
+import { planNotifications } from '@midmak/domain/rules/notifications';
 import { selectJsonRows } from '../../db/expressions';
 import { queueJob } from '../../jobs/queue';
 import { markChanged, type StoreTransaction } from '../../writes/storeWrite';
@@ -11,9 +12,7 @@ export async function createNotifications(
   contents: readonly NotificationContent[],
 ): Promise<void> {
   const { db, storeId, store, now } = transaction;
-  const notifications = contents
-    .filter((content) => !store.mutedNotificationKinds.includes(content.kind))
-    .map((content): Notification => ({ id: randomUUID(), content, isRead: false, createdAt: now }));
+  const notifications = planNotifications(contents, store.mutedNotificationKinds, now, randomUUID);
   if (notifications.length === 0) return;
 
   await sql`

@@ -1,8 +1,8 @@
 import { OPEN_ORDER_STATUSES, RESERVING_ORDER_STATUSES } from '@midmak/domain/rules/orders';
+import type { Reservation } from '@midmak/domain/rules/reservations';
 import type { Context } from '../../context';
 import { isAnyOf } from '../../db/expressions';
-
-const MAX_NAMED_ORDERS = 20;
+import { markChanged, type StoreTransaction } from '../../writes/storeWrite';
 
 export async function hasOpenOrders({ db }: Context, storeId: string): Promise<boolean> {
   const order = await db
@@ -30,23 +30,36 @@ export async function findProductsWithOpenOrders(
   return new Set(rows.map((row) => row.productId));
 }
 
-export async function listReservingOrderNumbers(
-  { db }: Context,
-  productId: string,
-  warehouseId: string,
-): Promise<string[]> {
-  const orderIds = db
+export function listReservations({ db }: Context, productId: string): Promise<Reservation[]> {
+  return db
     .selectFrom('orderItems')
-    .select('orderId')
+    .innerJoin('orders', 'orders.id', 'orderItems.orderId')
+    .select(['warehouseId', 'number as orderNumber'])
     .where('productId', '=', productId)
-    .where('warehouseId', '=', warehouseId);
-  const orders = await db
-    .selectFrom('orders')
-    .select('number')
-    .where('id', 'in', orderIds)
     .where(isAnyOf('status', RESERVING_ORDER_STATUSES))
-    .orderBy('number')
-    .limit(MAX_NAMED_ORDERS)
+    .orderBy('orders.sequence')
     .execute();
-  return orders.map((order) => order.number);
+}
+
+/** Order items carry their warehouse's name, so the change feed must send these orders again. */
+export async function announceRenamedWarehouse(
+  transaction: StoreTransaction,
+  warehouseId: string,
+): Promise<void> {
+  await transaction.db
+    .updateTable('orders')
+    .set({ revision: transaction.store.revision })
+    .where('storeId', '=', transaction.storeId)
+    .where(isAnyOf('status', OPEN_ORDER_STATUSES))
+    .where((eb) =>
+      eb.exists(
+        eb
+          .selectFrom('orderItems')
+          .select('orderId')
+          .whereRef('orderId', '=', 'orders.id')
+          .where('warehouseId', '=', warehouseId),
+      ),
+    )
+    .execute();
+  markChanged(transaction, 'orders');
 }

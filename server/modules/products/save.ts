@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { splitIntoChunks } from '@midmak/domain/rules/collections';
-import { hasTurnedLow, type ProductChange } from '@midmak/domain/rules/products';
+import { describeLowStock } from '@midmak/domain/rules/notifications';
+import { affectsLowStockCount, type ProductChange } from '@midmak/domain/rules/products';
 import { diffStockLines } from '@midmak/domain/rules/stockLines';
 import { queueWebhook } from '../../jobs/webhooks';
 import { markChanged, type StoreTransaction } from '../../writes/storeWrite';
@@ -10,9 +11,6 @@ import { buildAvailabilityUpdate, buildProductUpsert } from './statements';
 
 /** The number of products that a bulk write loads and saves at a time, which bounds its memory. */
 export const PRODUCT_BATCH_SIZE = 2500;
-
-/** A sheet may lower thousands of lines at once. Home's tile counts them all. */
-const MAX_LOW_STOCK_NOTIFICATIONS = 20;
 
 export async function announceProductChanges(
   transaction: StoreTransaction,
@@ -46,16 +44,8 @@ async function saveChanges(
     transaction.db,
   );
 
-  const lowStockChanges = changes.filter(hasTurnedLow).slice(0, MAX_LOW_STOCK_NOTIFICATIONS);
-  await createNotifications(
-    transaction,
-    lowStockChanges.map(({ after }) => ({
-      kind: 'low_stock',
-      recordId: after.id,
-      nameAr: after.nameAr,
-      nameEn: after.nameEn,
-    })),
-  );
+  if (changes.some(affectsLowStockCount)) markChanged(transaction, 'home');
+  await createNotifications(transaction, describeLowStock(changes));
   await announceProductChanges(
     transaction,
     products.map((product) => product.id),

@@ -17,10 +17,11 @@ async function markReviewRead(
 ): Promise<Review> {
   const { input, caller } = request;
   await writeStore(context, request, caller, async (transaction) => {
-    const { id, productId } = requireOwnRecord(await findReview(transaction, input.id), caller);
+    const { id, productId, readBySeller } = requireOwnRecord(await findReview(transaction, input.id), caller);
+    const readRevision = readBySeller ? undefined : transaction.store.revision;
     await transaction.db
       .updateTable('reviews')
-      .set({ readBySeller: true, reply })
+      .set({ readBySeller: true, readRevision, reply })
       .where('id', '=', id)
       .execute();
     if (reply) await queueWebhook(transaction, 'review.replied', { reviewId: id, productId });

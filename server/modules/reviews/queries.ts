@@ -1,7 +1,8 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { RatingSummary, Review } from '@midmak/domain/contract/reviews';
 import type { Page } from '@midmak/domain/contract/route';
 import type { ParsedInput } from '@midmak/domain/contract/routes';
+import { cutReviewPage, decodeReviewCursor } from '@midmak/domain/rules/reviewPaging';
 import { summarizeRatings } from '@midmak/domain/rules/reviews';
 import type { Context } from '../../context';
 import { fetchPage } from '../../db/pagination';
@@ -28,7 +29,8 @@ function selectReviews(
 ): SelectQueryBuilder<DB, 'reviews' | 'products', Review> {
   return filterReviews(context, filter)
     .innerJoin('products', 'products.id', 'reviews.productId')
-    .selectAll('reviews')
+    .select(['reviews.id', 'reviews.storeId', 'reviews.sequence', 'productId', 'stars', 'text'])
+    .select(['buyerDisplay', 'reply', 'readBySeller', 'createdAt'])
     .select(['nameAr as productNameAr', 'nameEn as productNameEn']);
 }
 
@@ -37,26 +39,27 @@ export function findReview(context: Context, id: string): Promise<Review | undef
   return selectReviews(context, {}).where('reviews.id', '=', id).executeTakeFirst();
 }
 
-/** Pages through the unread reviews, then the read ones. The cursor names the group and the sequence. */
 export async function listReviewsUnreadFirst(
   context: Context,
   filter: ParsedInput<'listReviews'> & { storeId: string },
 ): Promise<Page<Review>> {
-  const [cursorGroup, cursorSequence] = filter.cursor?.split('.') ?? [];
-  const rows: Review[] = [];
-  for (const group of cursorGroup === 'read' ? ['read'] : ['unread', 'read']) {
-    const query = selectReviews(context, filter).where('readBySeller', '=', group === 'read');
-    const page = await fetchPage(query, 'reviews', {
-      limit: filter.limit + 1,
-      cursor: group === cursorGroup ? cursorSequence : undefined,
-    });
-    rows.push(...page.items);
-  }
-  const lastRow = rows.length > filter.limit ? rows[filter.limit - 1] : undefined;
-  return {
-    items: rows.slice(0, filter.limit),
-    nextCursor: lastRow ? `${lastRow.readBySeller ? 'read' : 'unread'}.${lastRow.sequence}` : null,
-  };
+  const store = await context.db
+    .selectFrom('stores')
+    .select('revision')
+    .where('id', '=', filter.storeId)
+    .executeTakeFirstOrThrow();
+  const { baseRevision, unreadBefore, readBefore } = decodeReviewCursor(filter.cursor, store.revision);
+  const fetchGroup = (isInGroup: RawBuilder<SqlBool>, before: number): Promise<Review[]> =>
+    selectReviews(context, filter)
+      .where(isInGroup)
+      .where('reviews.sequence', '<', before)
+      .orderBy('reviews.sequence', 'desc')
+      .limit(filter.limit + 1)
+      .execute();
+
+  const unread = await fetchGroup(sql`(not read_by_seller or read_revision > ${baseRevision})`, unreadBefore);
+  const read = await fetchGroup(sql`(read_by_seller and read_revision <= ${baseRevision})`, readBefore);
+  return cutReviewPage({ unread, read }, filter.limit, baseRevision);
 }
 
 export function listReviewsNewestFirst(

@@ -19,7 +19,7 @@ export function buildStockWrites(
   diffs: readonly StockLineDiff[],
   cause: MovementCause,
 ): RawBuilder<unknown> {
-  const { storeId, actorId, now } = transaction;
+  const { storeId, store, actorId, now } = transaction;
   return sql`
     with diffs as (
       select * from unnest(
@@ -52,7 +52,9 @@ export function buildStockWrites(
         ${storeId}, ${cause.reason}, ${cause.note ?? null}, ${cause.orderId ?? null}, ${actorId}, ${now}
       from diffs where quantity_after <> quantity_before
     ), warehouse_totals as (
-      update warehouses set product_count = product_count + link_delta, total_units = total_units + unit_delta
+      update warehouses set
+        product_count = product_count + link_delta, total_units = total_units + unit_delta,
+        revision = ${store.revision}
       from (
         select warehouse_id,
           sum(is_linked::integer - was_linked::integer) as link_delta,

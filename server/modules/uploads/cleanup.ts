@@ -1,10 +1,25 @@
 import { sql } from 'kysely';
 import { FILE_VARIANTS } from '@midmak/domain/contract/uploads';
 import type { Context } from '../../context';
+import type { StoreTransaction } from '../../writes/storeWrite';
 import { getFileKey } from './queries';
 
 export async function deleteUploadFiles(context: Context, uploadId: string): Promise<void> {
   for (const variant of FILE_VARIANTS) await context.fileStore.deleteFile(getFileKey(uploadId, variant));
+}
+
+/**
+ * Resolves with the ids of the store's ticket attachments. The caller deletes their files after its
+ * commit; the rows in `pending_uploads` let the clean-up finish that if it is interrupted.
+ */
+export async function deleteAttachmentRows({ db, storeId }: StoreTransaction): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    with deleted as (
+      delete from uploads where store_id = ${storeId} and purpose = 'ticket' returning id, last_used_at
+    )
+    insert into pending_uploads (id, created_at) select id, last_used_at from deleted returning id
+  `.execute(db);
+  return rows.map((row) => row.id);
 }
 
 /**

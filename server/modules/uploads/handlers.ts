@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError, requireRecord } from '@midmak/domain/contract/errors';
+import { cleanFileName } from '@midmak/domain/rules/text';
 import type { Context, ModuleHandlers } from '../../context';
 import type { ApiRequest } from '../../http/handlers';
 import { findCompletedWrite, writeOnce } from '../../writes/idempotency';
@@ -8,12 +9,6 @@ import { deleteUploadFiles } from './cleanup';
 import { encodeUpload } from './encoding';
 import { findUpload, getFileKey } from './queries';
 import { describeUpload, isDownloadAllowed, isPublicUpload } from './signedUrls';
-
-const MAX_FILE_NAME_LENGTH = 255;
-
-function cleanFileName(name: string): string {
-  return name.slice(0, MAX_FILE_NAME_LENGTH).replace(/\p{C}/gu, '');
-}
 
 /** Writes the files before the row, so that a row always has whole files. It takes no store lock. */
 async function storeUpload(context: Context, request: ApiRequest<'createUpload'>): Promise<string> {

@@ -1,14 +1,9 @@
 import type { Upload, UploadPurpose } from '@midmak/domain/contract/uploads';
 import { buildFileUrl } from '@midmak/domain/contract/urls';
+import type { SigningContext } from '../../context';
 import { isSameSecret, signText } from '../../crypto';
 
 const SIGNATURE_LIFETIME_MS = 15 * 60_000;
-
-export interface SigningContext {
-  apiUrl: string;
-  settings: { authSecret: string };
-  getNow: () => string;
-}
 
 interface StoredUpload {
   id: string;

@@ -1,12 +1,12 @@
 import type { Updateable } from 'kysely';
-import { ApiError } from '@midmak/domain/contract/errors';
 import type { ProductState } from '@midmak/domain/contract/products';
 import { splitIntoChunks } from '@midmak/domain/rules/collections';
 import { applyWarehouseState, removeStockLines } from '@midmak/domain/rules/stockLines';
-import { assertWarehouseCapacity, isWarehouseDeletable } from '@midmak/domain/rules/warehouses';
+import { assertWarehouseCapacity, assertWarehouseDeletable } from '@midmak/domain/rules/warehouses';
 import type { ModuleHandlers } from '../../context';
 import type { Warehouses } from '../../db/schema.generated';
 import { markChanged, writeStore, type StoreTransaction } from '../../writes/storeWrite';
+import { announceRenamedWarehouse } from '../orders/openOrders';
 import { loadProducts } from '../products/queries';
 import { PRODUCT_BATCH_SIZE, saveStockChanges } from '../products/save';
 import { getWarehouse, getWarehouseRecord, listWarehouses, loadWarehouses } from './queries';
@@ -67,12 +67,13 @@ export const warehouseHandlers = {
     const { id, ...fields } = request.input;
     await writeStore(context, request, request.caller, async (transaction) => {
       const warehouse = await getWarehouse(transaction, transaction.storeId, id);
-      const { active = warehouse.active } = fields;
+      const { active = warehouse.active, name = warehouse.name } = fields;
       if (active !== warehouse.active) {
         await updateLinkedProducts(transaction, id, (product) =>
           applyWarehouseState(product, { id, active }),
         );
       }
+      if (name !== warehouse.name) await announceRenamedWarehouse(transaction, id);
       await saveWarehouse(transaction, id, fields);
     });
     return getWarehouseRecord(context, request.caller.storeId, id);
@@ -81,13 +82,7 @@ export const warehouseHandlers = {
   async deleteWarehouse(context, request) {
     const { id } = request.input;
     await writeStore(context, request, request.caller, async (transaction) => {
-      const warehouse = await getWarehouse(transaction, transaction.storeId, id);
-      if (!isWarehouseDeletable(warehouse)) {
-        throw new ApiError('warehouse_not_empty', {
-          message: `The warehouse holds ${warehouse.totalUnits} units`,
-          current: warehouse,
-        });
-      }
+      assertWarehouseDeletable(await getWarehouse(transaction, transaction.storeId, id));
       await updateLinkedProducts(transaction, id, (product) => removeStockLines(product, [id]));
       await saveWarehouse(transaction, id, { active: false, deletedAt: transaction.now });
     });

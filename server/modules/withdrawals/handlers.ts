@@ -1,10 +1,7 @@
-import { createFieldError, requireRecord } from '@midmak/domain/contract/errors';
-import { isIbanReplacement } from '@midmak/domain/rules/iban';
-import {
-  OPEN_WITHDRAWAL_STATUSES,
-  planWithdrawalRequest,
-  planWithdrawalTransition,
-} from '@midmak/domain/rules/withdrawals';
+import { requireRecord } from '@midmak/domain/contract/errors';
+import { planIbanChangeMail } from '@midmak/domain/rules/iban';
+import { describeWithdrawalResult } from '@midmak/domain/rules/notifications';
+import { planWithdrawalRequest, planWithdrawalTransition } from '@midmak/domain/rules/withdrawals';
 import type { ModuleHandlers } from '../../context';
 import { queueJob } from '../../jobs/queue';
 import { queueWebhook } from '../../jobs/webhooks';
@@ -29,14 +26,10 @@ export const withdrawalHandlers = {
     if (password) await assertOwnPassword(context, request, password);
 
     await writeStore(context, request, request.caller, async (transaction) => {
-      if (isIbanReplacement(await findBankAccount(transaction, storeId), iban)) {
-        if (!password) throw createFieldError('password', 'password_required');
+      const content = planIbanChangeMail(await findBankAccount(transaction, storeId), request.input);
+      if (content) {
         const { email, language } = await getUser(transaction, userId);
-        await queueJob(transaction.db, 'sendMail', {
-          to: email,
-          language,
-          content: { kind: 'iban_changed', ibanSuffix: iban.slice(-4) },
-        });
+        await queueJob(transaction.db, 'sendMail', { to: email, language, content });
       }
       await transaction.db
         .insertInto('bankAccounts')
@@ -72,25 +65,18 @@ export const withdrawalHandlers = {
 
   async transitionWithdrawal(context, request) {
     const { id, to, reason } = request.input;
-    const { storeId, amount } = await getWithdrawal(context, id);
+    const { storeId } = await getWithdrawal(context, id);
     await writeStore(context, request, { storeId }, async (transaction) => {
       const summary = await getFinanceSummary(transaction, storeId);
-      const ledgerEntries = planWithdrawalTransition(
-        await getWithdrawal(transaction, id),
-        summary,
-        request.input,
-      );
+      const withdrawal = await getWithdrawal(transaction, id);
+      const ledgerEntries = planWithdrawalTransition(withdrawal, summary, request.input);
       await transaction.db
         .updateTable('withdrawals')
         .set({ status: to, reason })
         .where('id', '=', id)
         .execute();
       await appendLedgerEntries(transaction, ledgerEntries);
-      if (!OPEN_WITHDRAWAL_STATUSES.includes(to)) {
-        await createNotifications(transaction, [
-          { kind: 'withdrawal_result', recordId: id, amount, isPaid: to === 'paid' },
-        ]);
-      }
+      await createNotifications(transaction, describeWithdrawalResult({ ...withdrawal, status: to }));
       markChanged(transaction, 'finance', 'home');
     });
     return getWithdrawal(context, id);
