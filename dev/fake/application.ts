@@ -32,7 +32,7 @@ interface FakeApplicationOptions {
   testUserEmail: string;
 }
 
-/** Sheets, bulk edits, statements and sales have no handler, and answer 404. */
+/** Sheets, bulk edits, statements, sales and the OpenAPI document have no handler, and answer 404. */
 const handlers: FakeHandlers = {
   getHealth: () => ({ status: 'ok' }),
   ...authHandlers,
@@ -56,7 +56,7 @@ const handlers: FakeHandlers = {
 export function attachFakeApplication(
   httpServer: Server,
   { settings, services, testUserEmail }: FakeApplicationOptions,
-): { close(): Promise<void> } {
+): { context: FakeContext; close(): Promise<void> } {
   const live = createLiveServer((token) => authenticateUser(context, token));
   const apiUrl = `${settings.publicUrl}/api`;
   const context: FakeContext = { ...services, settings, apiUrl, testUserEmail, db: new FakeDatabase(), live };
@@ -64,5 +64,5 @@ export function attachFakeApplication(
   const backend = { context, handlers, authenticateUser };
   httpServer.on('request', createExpressApp({ backend, settings, logger: services.logger }));
   live.attach(httpServer);
-  return { close: () => live.close() };
+  return { context, close: () => live.close() };
 }
