@@ -5,7 +5,7 @@ const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['main.ts', 'platform.ts'],
+  entryPoints: { main: 'main.ts', platform: 'platform.ts', worker: 'sheets/worker.ts' },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -6,6 +6,7 @@ import { catalogueTables } from './migrations/catalogue';
 import { financeTables } from './migrations/finance';
 import { messageTables } from './migrations/messages';
 import { orderTables } from './migrations/orders';
+import { previewTables } from './migrations/previews';
 import { recoveryTables } from './migrations/recovery';
 
 /** Applied in the order of their names. A released migration is never edited. */
@@ -16,6 +17,7 @@ const MIGRATION_SCRIPTS: Record<string, string> = {
   '004_finance': financeTables,
   '005_messages': messageTables,
   '006_recovery': recoveryTables,
+  '007_previews': previewTables,
 };
 
 async function getMigrations(): Promise<Record<string, Migration>> {

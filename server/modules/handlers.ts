@@ -3,9 +3,12 @@ import type { Handlers } from '../http/handlers';
 import { accountHandlers } from './accounts/accountHandlers';
 import { authHandlers } from './accounts/authHandlers';
 import { deletionHandlers } from './accounts/deletionHandlers';
+import { bulkEditHandlers } from './bulkEdits/handlers';
 import { changeHandlers } from './changes/handlers';
+import { exportHandlers } from './exports/handlers';
 import { financeHandlers } from './finance/handlers';
 import { homeHandlers } from './home/handlers';
+import { importHandlers } from './imports/handlers';
 import { notificationHandlers } from './notifications/handlers';
 import { orderHandlers } from './orders/handlers';
 import { platformOrderHandlers } from './orders/platformHandlers';
@@ -32,6 +35,9 @@ export const handlers: Handlers<Context> = {
   ...warehouseHandlers,
   ...productHandlers,
   ...stockHandlers,
+  ...importHandlers,
+  ...exportHandlers,
+  ...bulkEditHandlers,
   ...changeHandlers,
   ...orderHandlers,
   ...platformOrderHandlers,

@@ -1,0 +1,105 @@
+import { createFieldError } from '../../contract/errors';
+import type { ImportOptions } from '../../contract/imports';
+import { LIMITS } from '../../contract/limits';
+import { findHeadingField } from './headingNames';
+import {
+  countFilledCells,
+  findMode,
+  getCellText,
+  HEADING_SEARCH_ROWS,
+  isFilled,
+  type Cell,
+  type Sheet,
+  type SheetRow,
+} from './sheet';
+
+/** Holds an exported quantity heading with the longest warehouse name. */
+const MAX_HEADING_LENGTH = 300;
+
+/** One known name may be a title or a value, such as `منتج`. */
+const MIN_KNOWN_HEADINGS = 2;
+
+export interface Column {
+  index: number;
+  /** Unique within the table. */
+  heading: string;
+}
+
+export interface Table {
+  sheetName: string | null;
+  headingRow: SheetRow;
+  columns: Column[];
+  /** The rows below the headings, without section rows and repeated headings. */
+  rows: SheetRow[];
+}
+
+function getHeadingText(cell: Cell | undefined): string {
+  return isFilled(cell) ? getCellText(cell).slice(0, MAX_HEADING_LENGTH) : '';
+}
+
+function countKnownHeadings(row: SheetRow, options: ImportOptions): number {
+  const chosenHeadings = Object.values({ ...options.columns, ...options.warehouseColumns });
+  const matches = row.cells
+    .filter(isFilled)
+    .map(getHeadingText)
+    .map((heading) => (chosenHeadings.includes(heading) ? heading : findHeadingField(heading)));
+  return new Set(matches.filter((match) => match !== undefined)).size;
+}
+
+/** The first row with the most known headings, or else the first row that is as full as most rows. */
+export function findHeadingRow(
+  rows: readonly SheetRow[],
+  options: ImportOptions,
+): { row: SheetRow | undefined; knownCount: number } {
+  const candidates = rows.slice(0, HEADING_SEARCH_ROWS).filter((row) => countFilledCells(row) > 1);
+  const knownCounts = candidates.map((row) => countKnownHeadings(row, options));
+  const knownCount = Math.max(...knownCounts);
+  if (knownCount >= MIN_KNOWN_HEADINGS)
+    return { row: candidates[knownCounts.indexOf(knownCount)], knownCount };
+
+  const usualCellCount = findMode(candidates.map(countFilledCells)).value;
+  return { row: candidates.find((row) => countFilledCells(row) >= usualCellCount), knownCount: 0 };
+}
+
+function chooseSheet(sheets: readonly Sheet[], options: ImportOptions): Sheet | undefined {
+  if (options.sheetName !== undefined) {
+    const sheet = sheets.find(({ name }) => name === options.sheetName);
+    if (!sheet) throw createFieldError('options.sheetName', 'invalid');
+    return sheet;
+  }
+  const candidates = sheets.map((sheet) => ({ sheet, ...findHeadingRow(sheet.rows, options) }));
+  return (candidates.find(({ knownCount }) => knownCount > 0) ?? candidates.find(({ row }) => row))?.sheet;
+}
+
+/** A blank or repeated heading gets its column number, so that every column with data can be chosen. */
+function listColumns(headingRow: SheetRow, rows: readonly SheetRow[]): Column[] {
+  const columns: Column[] = [];
+  for (const [index, cell] of headingRow.cells.entries()) {
+    let heading = getHeadingText(cell);
+    if (heading === '' && !rows.some((row) => isFilled(row.cells[index]))) continue;
+    while (heading === '' || columns.some((column) => column.heading === heading)) {
+      heading = `${heading} #${index + 1}`.trim();
+    }
+    columns.push({ index, heading });
+  }
+  return columns;
+}
+
+function isProductRow(row: SheetRow, headingRow: SheetRow): boolean {
+  return (
+    row.number > headingRow.number &&
+    countFilledCells(row) > 1 &&
+    row.cells.some((cell, index) => getCellText(cell) !== getCellText(headingRow.cells[index]))
+  );
+}
+
+/** Finds the products in the chosen sheet, or else in the first one with known headings. */
+export function findTable(sheets: readonly Sheet[], options: ImportOptions): Table {
+  const sheet = chooseSheet(sheets, options);
+  const headingRow = sheet && findHeadingRow(sheet.rows, options).row;
+  if (!headingRow) throw createFieldError('file', 'empty_sheet');
+
+  const rows = sheet.rows.filter((row) => isProductRow(row, headingRow));
+  if (rows.length > LIMITS.importRows) throw createFieldError('file', 'too_many_rows', LIMITS.importRows);
+  return { sheetName: sheet.name, headingRow, columns: listColumns(headingRow, rows), rows };
+}

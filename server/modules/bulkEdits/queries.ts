@@ -1,0 +1,52 @@
+import type { BulkAction, BulkEdit, BulkSelection } from '@midmak/domain/contract/bulkEdits';
+import { requireRecord } from '@midmak/domain/contract/errors';
+import type { Product } from '@midmak/domain/contract/products';
+import { splitIntoChunks } from '@midmak/domain/rules/collections';
+import type { Context } from '../../context';
+import { isAnyOf } from '../../db/expressions';
+import { listProducts, mapProductRow, selectProducts } from '../products/queries';
+import { PRODUCT_BATCH_SIZE } from '../products/save';
+
+export async function getBulkEdit(
+  { db }: Context,
+  storeId: string,
+  id: string,
+): Promise<{ action: BulkAction; record: BulkEdit }> {
+  const query = db.selectFrom('bulkEdits').select(['action', 'record']).where('storeId', '=', storeId);
+  return requireRecord(await query.where('id', '=', id).executeTakeFirst());
+}
+
+/** In the order of `ids`, deleted products included. An id that is not the store's is `not_found`. */
+export async function getProductsByIds(
+  context: Context,
+  storeId: string,
+  ids: readonly string[],
+): Promise<Product[]> {
+  const rows = await selectProducts(context.db).where(isAnyOf('id', ids)).execute();
+  const ownRows = new Map(rows.filter((row) => row.storeId === storeId).map((row) => [row.id, row]));
+  return ids.map((id) => mapProductRow(context, requireRecord(ownRows.get(id))));
+}
+
+export async function* loadSelection(
+  context: Context,
+  storeId: string,
+  selection: BulkSelection,
+): AsyncGenerator<Product[]> {
+  if ('productIds' in selection) {
+    for (const ids of splitIntoChunks(selection.productIds, PRODUCT_BATCH_SIZE)) {
+      yield getProductsByIds(context, storeId, ids);
+    }
+    return;
+  }
+  let cursor: string | undefined;
+  do {
+    const page = await listProducts(context, {
+      ...selection.filter,
+      storeId,
+      limit: PRODUCT_BATCH_SIZE,
+      cursor,
+    });
+    yield page.items;
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+}
