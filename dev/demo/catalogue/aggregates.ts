@@ -1,0 +1,53 @@
+import { drawHeap } from '../pictures/masonry';
+import type { DemoProduct } from './demoProduct';
+
+export const AGGREGATE_PRODUCTS: DemoProduct[] = [
+  {
+    sku: 'AGG-SND-W',
+    nameAr: 'رمل أبيض مغسول',
+    nameEn: 'Washed white sand',
+    description: 'خالٍ من الأملاح، للياسة والخرسانة.',
+    category: 'aggregates',
+    unit: 'm3',
+    price: '55.00',
+    openingStock: { yard: 640, branch: 300 },
+    lotSize: 8,
+    drawPicture: () => drawHeap('#E3CFA2', 0.7),
+  },
+  {
+    sku: 'AGG-SND-R',
+    nameAr: 'رمل أحمر ناعم',
+    nameEn: 'Fine red sand',
+    description: 'للدفان وتحت البلاط.',
+    category: 'aggregates',
+    unit: 'm3',
+    price: '35.00',
+    openingStock: { yard: 560, branch: 260 },
+    lotSize: 8,
+    drawPicture: () => drawHeap('#D08A4E', 0.6),
+  },
+  {
+    sku: 'AGG-GRV-20',
+    nameAr: 'بحص 3/4 بوصة',
+    nameEn: 'Crushed gravel 3/4 in',
+    description: 'حجر جيري مكسر للخرسانة المسلحة.',
+    category: 'aggregates',
+    unit: 'm3',
+    price: '62.00',
+    openingStock: { yard: 480, branch: 220 },
+    lotSize: 8,
+    drawPicture: () => drawHeap('#9C9FA3', 5),
+  },
+  {
+    sku: 'AGG-GRV-10',
+    nameAr: 'بحص 3/8 بوصة',
+    nameEn: 'Crushed gravel 3/8 in',
+    description: 'للصبات الخفيفة وميول الأسطح.',
+    category: 'aggregates',
+    unit: 'm3',
+    price: '65.00',
+    openingStock: { yard: 360 },
+    lotSize: 6,
+    drawPicture: () => drawHeap('#B3AA9A', 3),
+  },
+];
