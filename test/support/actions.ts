@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createTestClient } from './client';
 import {
   adjustBalance,
   advanceOrder,
@@ -111,4 +112,14 @@ export function answerTicket(server, ticket, fields) {
 
 export function listIds(records) {
   return records.map((record) => record.id);
+}
+
+export function deactivateWarehouse(seller, id) {
+  return seller.callRoute('updateWarehouse', { id, active: false });
+}
+
+/** A client for another sign-in of the same user. */
+export async function startSession({ server, credentials }) {
+  const { accessToken, refreshToken } = await server.anonymous.callRoute('signIn', credentials);
+  return createTestClient(server.apiUrl, { accessToken, refreshToken });
 }
