@@ -47,12 +47,12 @@ export async function startDevServers({
   const backend = databaseUrl
     ? await startPostgresBackend(settings, join(dataDirectory, 'files'))
     : await startFakeBackend(settings);
-  const pushServer = attachLocalPushServer(backend.httpServer);
 
   const appOrigins = [...LOOPBACK_HOSTNAMES, publicHostname].map(
     (hostname) => `http://${hostname}:${ports.app}`,
   );
   const apiGateway = createApiGateway(backend.httpServer, appOrigins);
+  const pushServer = attachLocalPushServer(apiGateway);
   const marketplaceServer = createServer(
     createMarketplaceApp({
       apiUrl: backend.apiUrl,

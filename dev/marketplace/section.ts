@@ -1,7 +1,6 @@
-import { createFieldError } from '@midmak/domain/contract/errors';
 import type { Notification } from '@midmak/domain/contract/notifications';
 import type { Store } from '@midmak/domain/contract/stores';
-import type { ParseResult } from '@midmak/domain/rules/numbers';
+import { parseAmount } from '@midmak/domain/rules/numbers';
 import type { ApiClient } from '@midmak/server/client/apiClient';
 import type { Html } from './html';
 
@@ -27,8 +26,9 @@ export interface Section {
 /** A refusal of the page's own. Like an ApiError, it is shown above the form, which keeps its input. */
 export class FormError extends Error {}
 
-export function requireParsed<Value>(result: ParseResult<Value>, fieldLabel: string): Value {
-  if (!result.ok) throw createFieldError(fieldLabel, result.code);
+export function requireAmount(text: string, fieldLabel: string): string {
+  const result = parseAmount(text);
+  if (!result.ok) throw new FormError(`${fieldLabel}: "${text}" is not an amount such as 50.00.`);
   return result.value;
 }
 

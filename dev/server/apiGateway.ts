@@ -22,5 +22,7 @@ export function createApiGateway(backendServer: Server, appOrigins: readonly str
     if (origin && appOrigins.includes(origin)) response.setHeader('Access-Control-Allow-Origin', origin);
     backendServer.emit('request', request, response);
   });
-  return createServer(app).on('upgrade', (...upgrade) => backendServer.emit('upgrade', ...upgrade));
+  return createServer(app).on('upgrade', (request, socket, head) => {
+    if (request.url?.startsWith('/api/')) backendServer.emit('upgrade', request, socket, head);
+  });
 }

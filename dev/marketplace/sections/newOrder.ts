@@ -1,9 +1,9 @@
 import type { Product } from '@midmak/domain/contract/products';
-import { parseAmount, parseQuantity } from '@midmak/domain/rules/numbers';
+import { parseQuantity } from '@midmak/domain/rules/numbers';
 import { calculateCommission, COMMISSION_PERCENT } from '../commission';
 import { formatMoney, renderBadge, renderForm, renderInput, renderTextArea } from '../components';
 import { html, type Html } from '../html';
-import { FormError, requireParsed, type Section, type SectionContext } from '../section';
+import { FormError, requireAmount, type Section, type SectionContext } from '../section';
 import { renderProductSearch, searchProducts } from './productSearch';
 
 const BUYER_FIELDS = [
@@ -13,6 +13,14 @@ const BUYER_FIELDS = [
   { name: 'addressText', label: 'Address', initialValue: 'حي الملقا، شارع وادي هجر، قطعة 57' },
   { name: 'deliveryFee', label: 'Delivery fee', initialValue: '50.00' },
 ];
+
+/** A blank field means that the product is not ordered. */
+function requireQuantity(text: string): number {
+  const result = parseQuantity(text.trim() || '0');
+  if (!result.ok || result.value < 0)
+    throw new FormError(`Quantity: "${text}" is not a whole number such as 30.`);
+  return result.value;
+}
 
 /** The form carries the price that the buyer saw, so that the server can refuse a stale one. */
 function renderProductRow({ store, getField }: SectionContext, product: Product): Html {
@@ -45,8 +53,9 @@ export const newOrderSection: Section = {
   async renderContent(context) {
     const { getField } = context;
     const products = await searchProducts(context);
+    const isSubmitted = getField('externalId') !== '';
     const buyerInputs = BUYER_FIELDS.map(({ name, label, initialValue, isRequired }) =>
-      renderInput(label, name, getField(name) || initialValue, { isRequired }),
+      renderInput(label, name, isSubmitted ? getField(name) : initialValue, { isRequired }),
     );
     const form = renderForm(
       'columns',
@@ -67,7 +76,7 @@ export const newOrderSection: Section = {
       .map((productId) => ({
         productId,
         unitPrice: getField(`price.${productId}`),
-        qty: requireParsed(parseQuantity(getField(`qty.${productId}`).trim() || '0'), 'Quantity'),
+        qty: requireQuantity(getField(`qty.${productId}`)),
       }))
       .filter(({ qty }) => qty !== 0);
     if (items.length === 0) throw new FormError('Enter a quantity for at least one product.');
@@ -80,7 +89,7 @@ export const newOrderSection: Section = {
       buyerCity: getField('buyerCity'),
       addressText: getField('addressText'),
       note: getField('note'),
-      deliveryFee: requireParsed(parseAmount(getField('deliveryFee')), 'Delivery fee'),
+      deliveryFee: requireAmount(getField('deliveryFee'), 'Delivery fee'),
       commission: calculateCommission(items),
       items,
     });

@@ -1,6 +1,5 @@
 import type { OrderDetail } from '@midmak/domain/contract/orders';
 import { isPositive, subtractMoney } from '@midmak/domain/rules/money';
-import { parseAmount } from '@midmak/domain/rules/numbers';
 import { getNextStatus } from '@midmak/domain/rules/orders';
 import {
   formatMoney,
@@ -14,7 +13,7 @@ import {
   renderUploadLink,
 } from '../components';
 import { html, type Html } from '../html';
-import { getPageInput, requireParsed, type Section, type SectionContext } from '../section';
+import { getPageInput, requireAmount, type Section, type SectionContext } from '../section';
 
 function renderAction({ getField }: SectionContext, order: OrderDetail): Html | null {
   if (getNextStatus(order.status, 'abort')) {
@@ -81,7 +80,7 @@ export const ordersSection: Section = {
       const order = await platform.callRoute('cancelPlatformOrder', { id, reason: getField('reason') });
       return `Order ${order.number} was ${order.status}.`;
     }
-    const amount = requireParsed(parseAmount(getField('amount')), 'Amount to refund');
+    const amount = requireAmount(getField('amount'), 'Amount to refund');
     await platform.callRoute('refundOrder', { id, amount, externalId: getField('externalId') });
     return `${formatMoney(amount, store)} was refunded.`;
   },

@@ -13,7 +13,7 @@ import {
   renderUserText,
 } from '../components';
 import { html, type Html } from '../html';
-import { getPageInput, type Section, type SectionContext } from '../section';
+import { FormError, getPageInput, type Section, type SectionContext } from '../section';
 
 const AUTHOR_LABELS = { seller: 'Seller', agent: 'Support agent' };
 
@@ -62,10 +62,12 @@ export const ticketsSection: Section = {
 
   async submitForm({ platform, getField }) {
     const isResolving = getField('action') === 'resolve';
+    const body = getField('body').trim() || undefined;
+    if (!body && !isResolving) throw new FormError('Write an answer first.');
     await platform.callRoute('addAgentMessage', {
       id: getField('id'),
       externalId: getField('externalId'),
-      body: getField('body').trim() || undefined,
+      body,
       status: isResolving ? 'resolved' : undefined,
     });
     return isResolving ? 'The ticket was resolved.' : 'The answer was sent.';
