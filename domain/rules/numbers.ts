@@ -43,7 +43,7 @@ function parseDecimal(typedText: string, format: NumberFormat): ParseResult<Deci
   if (!match || !/\d/.test(text)) return { ok: false, code: 'invalid_number' };
 
   const [, groupedInteger = '', fraction = ''] = match;
-  const sign = text.startsWith('-') ? '-' : '';
+  const sign = text.startsWith('-') && /[1-9]/.test(text) ? '-' : '';
   const digits = groupedInteger.replace(/\D/g, '') || '0';
   return { ok: true, value: { integer: sign + digits, fraction: fraction.replace(/0+$/, '') } };
 }

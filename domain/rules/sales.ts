@@ -31,7 +31,9 @@ export function compareSalesPeriods(
 /** The change in whole percent, or null when the previous period had no sales. */
 export function getPercentChange(current: string, previous: string): number | null {
   if (!isPositive(previous)) return null;
-  return Math.round(Number(prorateMoney('100', subtractMoney(current, previous), previous)));
+  const percent = Math.round(Number(prorateMoney('100', subtractMoney(current, previous), previous)));
+  // A small fall rounds to -0, which number formatters print with its sign.
+  return percent === 0 ? 0 : percent;
 }
 
 export function getDaysOfStock(availableQuantity: number, soldQuantity: number, dayCount: number): number {

@@ -40,6 +40,7 @@ export function normalizeSearchText(text: string): string {
     .replace(DIACRITICS_AND_TATWEEL, '')
     .replace(/ى/g, 'ي')
     .replace(/ة/g, 'ه')
+    .replace(/٫/g, '.')
     .replace(/\s+/g, ' ')
     .trim()
     .toLowerCase();

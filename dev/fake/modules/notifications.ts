@@ -15,11 +15,11 @@ function getMutedKinds({ db }: FakeContext, storeId: string): NotificationKind[]
 }
 
 function sendPush({ db, storeId, pushSender, logger }: FakeWrite, notification: Notification): void {
-  const owner = db.users.getRow(db.stores.getRow(storeId).ownerUid);
-  for (const { device } of db.sessions.listRows({ userId: owner.id })) {
+  const userId = db.stores.getRow(storeId).ownerUid;
+  for (const { device } of db.sessions.listRows({ userId })) {
     if (!device) continue;
     pushSender
-      ?.sendPush(device, notification, owner.language)
+      ?.sendPush(device, notification, db.users.getRow(userId).language)
       .catch((error: Error) => logger.warn('Push was not sent', { reason: error.message }));
   }
 }

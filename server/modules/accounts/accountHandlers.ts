@@ -4,7 +4,7 @@ import { findCompletedWrite, writeOnce } from '../../writes/idempotency';
 import { assertOwnPassword, hashPassword } from './passwords';
 import { deleteUserPasswordTokens, derivePasswordToken, issuePasswordToken } from './passwordTokens';
 import { getAccount } from './queries';
-import { deleteUserSessions } from './sessions';
+import { deleteUserSessions, lockSession } from './sessions';
 
 export const accountHandlers = {
   getAccount: (context, { caller }) => getAccount(context, caller.userId),
@@ -28,6 +28,8 @@ export const accountHandlers = {
     let endedSessionIds: string[] = [];
     await writeOnce(context, request, async (db) => {
       await db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
+      // A reset or a change that committed since the password was verified has ended this session.
+      await lockSession(db, sessionId);
       await deleteUserPasswordTokens({ ...context, db }, userId);
       endedSessionIds = await deleteUserSessions({ ...context, db }, userId, sessionId);
     });

@@ -3,6 +3,7 @@ import type { Tokens } from '@midmak/domain/contract/accounts';
 import { ApiError } from '@midmak/domain/contract/errors';
 import { addHours } from '@midmak/domain/rules/time';
 import type { Context } from '../../context';
+import type { Database } from '../../db/database';
 import { precompile } from '../../db/precompile';
 import type { UserCaller } from '../../http/handlers';
 import { verifyAccessToken } from './accessTokens';
@@ -27,6 +28,17 @@ export async function authenticateUser(context: Context, accessToken: string): P
   const [caller] = await selectCaller(context.db, { sessionId: verifyAccessToken(context, accessToken) });
   if (!caller) throw new ApiError('unauthorized');
   return caller;
+}
+
+/** Rejects if the session has ended since the request was authenticated, and keeps it until the commit. */
+export async function lockSession(transaction: Database, sessionId: string): Promise<void> {
+  const session = await transaction
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', sessionId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (!session) throw new ApiError('unauthorized');
 }
 
 function getExpiry(context: Context): string {

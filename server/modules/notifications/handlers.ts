@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
-import { ApiError } from '@midmak/domain/contract/errors';
 import type { RouteOutput } from '@midmak/domain/contract/routes';
 import type { Context, ModuleHandlers } from '../../context';
 import { fetchPage, mapPage } from '../../db/pagination';
 import { writeOnce } from '../../writes/idempotency';
 import { markChanged, writeStore } from '../../writes/storeWrite';
+import { lockSession } from '../accounts/sessions';
 
 function getSettings({ db }: Context, storeId: string): Promise<RouteOutput<'getNotificationSettings'>> {
   return db
@@ -51,14 +51,7 @@ export const notificationHandlers = {
   async registerDevice(context, request) {
     const { sessionId } = request.caller;
     await writeOnce(context, request, async (db) => {
-      // The lock keeps a concurrent sign-out from deleting the session before the insert.
-      const session = await db
-        .selectFrom('sessions')
-        .select('id')
-        .where('id', '=', sessionId)
-        .forNoKeyUpdate()
-        .executeTakeFirst();
-      if (!session) throw new ApiError('unauthorized');
+      await lockSession(db, sessionId);
       await db.deleteFrom('devices').where('sessionId', '=', sessionId).execute();
       await db
         .insertInto('devices')
