@@ -23,3 +23,12 @@ export async function createScratchDatabase() {
     drop: () => runSql(adminUrl, `drop database ${name} with (force)`),
   };
 }
+
+/** Every row of the application's tables, as one text. */
+export async function dumpTables(databaseUrl) {
+  const [{ dump }] = await runSql(
+    databaseUrl,
+    "select schema_to_xml('public', false, false, '')::text as dump",
+  );
+  return dump;
+}
