@@ -39,7 +39,10 @@ export function startExpo({ isOpenToLan, publicHostname, ports }: Network): Expo
       stdio: isOpenToLan ? 'inherit' : ['ignore', 'pipe', 'inherit'],
       env: {
         ...process.env,
-        ...(isOpenToLan && { REACT_NATIVE_PACKAGER_HOSTNAME: publicHostname }),
+        // Unless headless, Expo announces itself on the network and downloads a desktop debugger.
+        ...(isOpenToLan
+          ? { REACT_NATIVE_PACKAGER_HOSTNAME: publicHostname }
+          : { EXPO_UNSTABLE_HEADLESS: '1' }),
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         // Expo would rewrite tsconfig.json.
