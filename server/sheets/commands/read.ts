@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import readXlsxFile, { type Row, type Sheet } from 'read-excel-file/node';
@@ -6,6 +7,8 @@ import { isFilled, type Cell } from '@midmak/domain/rules/imports/sheet';
 import { formatJsonLines } from '../jsonLines';
 import type { ReadMessage } from '../protocol';
 import { assertArchiveWithinLimits, assertCellInRange, assertUnpackedSize } from './archiveLimits';
+
+const UNREADABLE_MESSAGE: ReadMessage = { refusal: [{ path: 'file', code: 'unreadable_sheet' }] };
 
 /** A workbook stores repeated text once, so its cells can hold far more than its archive unpacks to. */
 function assertSheetsWithinLimits(sheets: readonly Sheet[]): void {
@@ -41,12 +44,13 @@ async function readMessages(content: Buffer): Promise<Iterable<ReadMessage>> {
     assertSheetsWithinLimits(sheets);
     return generateMessages(sheets);
   } catch (error) {
-    return [
-      { refusal: error instanceof ApiError ? error.fields : [{ path: 'file', code: 'unreadable_sheet' }] },
-    ];
+    return [error instanceof ApiError ? { refusal: error.fields } : UNREADABLE_MESSAGE];
   }
 }
 
 export async function runReadCommand(): Promise<void> {
-  await pipeline(formatJsonLines(await readMessages(await buffer(process.stdin))), process.stdout);
+  // On some damaged archives the unzip stream neither ends nor fails, and the event loop runs empty.
+  const stall = once(process, 'beforeExit').then(() => [UNREADABLE_MESSAGE]);
+  const messages = await Promise.race([readMessages(await buffer(process.stdin)), stall]);
+  await pipeline(formatJsonLines(messages), process.stdout);
 }
