@@ -16,6 +16,7 @@ export async function callPlatform<Name extends RouteName>(
       const reason = (error.cause as NodeJS.ErrnoException | undefined)?.code ?? error.message;
       throw new Error(`PUBLIC_URL ${publicUrl} did not answer: ${reason}`);
     });
+  if (response.status === 401) throw new Error('The server does not accept PLATFORM_API_KEY');
   return (await readOutput(response)) as RouteOutput<Name>;
 }
 

@@ -30,5 +30,6 @@ export function printQuotation(text: string): void {
 }
 
 export function describeFailure(error: Error): string {
-  return escapeTerminalText(`error: ${error.message}${error instanceof ApiError ? ` (${error.code})` : ''}`);
+  const description = `error: ${error.message}${error instanceof ApiError ? ` (${error.code})` : ''}`;
+  return description.split('\n').map(escapeTerminalText).join('\n');
 }
