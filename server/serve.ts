@@ -27,6 +27,9 @@ function waitForStopSignal(): Promise<unknown> {
 export async function serve({ getNow, webAppDirectory }: ServeOptions): Promise<void> {
   const settings = readSettings(process.env);
   const logger = createJsonLogger('info');
+  if (settings.publicUrl.startsWith('https:') && settings.trustedProxyCount === 0) {
+    logger.warn('TRUSTED_PROXY_COUNT is 0, so all clients behind the TLS proxy share its sign-in limits');
+  }
   await assertWritableDirectory(settings.filesDirectory);
   await migrateDatabase(settings.databaseUrl);
 

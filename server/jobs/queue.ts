@@ -15,7 +15,7 @@ export interface JobPayloads {
   deleteExpiredData: unknown;
 }
 
-/** Queues a job in the caller's transaction. A job that fails is retried 25 times over about three days. */
+/** Queues a job in the caller's transaction. A job that fails is tried 25 times over about four days. */
 export async function queueJob<Name extends keyof JobPayloads>(
   db: Database,
   name: Name,

@@ -10,7 +10,7 @@ import { superviseRunner, type JobRunner } from './supervisor';
 import { sendWebhook } from './webhooks';
 
 const MAIL_CONCURRENCY = 2;
-const OTHER_JOB_CONCURRENCY = 6;
+const OTHER_JOB_CONCURRENCY = 5;
 /** Daily at 00:17 UTC, or at the next start if no instance was running then. */
 const CRONTAB = '17 0 * * * deleteExpiredData ?fill=1d';
 
