@@ -121,12 +121,12 @@ describeBackends((server) => {
   });
 
   test("Home counts today's new orders in the store's time zone, and all new ones", async () => {
-    server.clock.freezeAt('2027-01-07T20:59:59.000Z');
+    server.clock.freezeAt('2024-01-07T20:59:59.000Z');
     await placeItem();
-    server.clock.freezeAt('2027-01-07T22:30:00.000Z');
+    server.clock.freezeAt('2024-01-07T22:30:00.000Z');
     await placeItem();
     await orderProduct(seller, product, 1, 'accepted');
-    server.clock.freezeAt('2027-01-08T09:00:00.000Z');
+    server.clock.freezeAt('2024-01-08T09:00:00.000Z');
 
     expect(await seller.callRoute('getHome')).toMatchObject({ newOrdersToday: 1, newOrders: 2 });
   });

@@ -98,7 +98,7 @@ export function createReview(server, product, stars) {
   return server.platform.callRoute('createReview', buildReviewInput(product, stars));
 }
 
-export function buildTicketInput(fields = {}) {
+function buildTicketInput(fields = {}) {
   return { subject: 'تأخر الدفع', category: 'payment', body: 'لم يصل المبلغ', ...fields };
 }
 

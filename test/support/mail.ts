@@ -1,6 +1,6 @@
 import { waitUntil } from './waitUntil';
 
-export function listMails(server, address) {
+function listMails(server, address) {
   return server.mailer.mails.filter((mail) => mail.to === address);
 }
 
