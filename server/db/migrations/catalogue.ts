@@ -67,7 +67,9 @@ export const catalogueTables = `
   create index on products (store_id, sequence) include (search_text, category) where deleted_at is null;
   create index on products (store_id, display_status, sequence) where deleted_at is null;
   create index on products (store_id, sequence) where is_low_stock;
-  create index on products (store_id, revision, sequence);
+  -- The predicate hides the index from foreign key checks on (id, store_id). With no statistics they would
+  -- choose it, and read the whole store for each stock line of an import.
+  create index on products (store_id, revision, sequence) where revision is not null;
 
   create table stock_lines (
     store_id uuid not null,

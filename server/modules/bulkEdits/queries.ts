@@ -4,8 +4,8 @@ import type { Product } from '@midmak/domain/contract/products';
 import { splitIntoChunks } from '@midmak/domain/rules/collections';
 import type { Context } from '../../context';
 import { isAnyOf } from '../../db/expressions';
+import { ROWS_PER_BATCH } from '../../sheets/batchSize';
 import { listProducts, mapProductRow, selectProducts } from '../products/queries';
-import { PRODUCT_BATCH_SIZE } from '../products/save';
 
 export async function getBulkEdit(
   { db }: Context,
@@ -33,7 +33,7 @@ export async function* loadSelection(
   selection: BulkSelection,
 ): AsyncGenerator<Product[]> {
   if ('productIds' in selection) {
-    for (const ids of splitIntoChunks(selection.productIds, PRODUCT_BATCH_SIZE)) {
+    for (const ids of splitIntoChunks(selection.productIds, ROWS_PER_BATCH)) {
       yield getProductsByIds(context, storeId, ids);
     }
     return;
@@ -43,7 +43,7 @@ export async function* loadSelection(
     const page = await listProducts(context, {
       ...selection.filter,
       storeId,
-      limit: PRODUCT_BATCH_SIZE,
+      limit: ROWS_PER_BATCH,
       cursor,
     });
     yield page.items;

@@ -8,11 +8,11 @@ import { CATEGORY_NAMES, UNIT_NAMES } from '@midmak/domain/rules/imports/valueNa
 import { listWarehouseHeadings } from '@midmak/domain/rules/imports/warehouseHeadings';
 import { findStockLine } from '@midmak/domain/rules/stockLines';
 import type { Context } from '../../context';
+import { ROWS_PER_BATCH } from '../../sheets/batchSize';
 import type { OutputCell } from '../../sheets/protocol';
 import { writeWorkbook } from '../../sheets/workbooks';
 import { writeCsv } from '../../sheets/writeCsv';
 import { mapProductRow, selectProducts } from '../products/queries';
-import { PRODUCT_BATCH_SIZE } from '../products/save';
 import { loadWarehouses } from '../warehouses/queries';
 import { createAmountCell, createLabelCell } from './cells';
 
@@ -65,7 +65,7 @@ async function* loadProductBatches(context: Context, storeId: string): AsyncGene
     .where('storeId', '=', storeId)
     .where('deletedAt', 'is', null)
     .orderBy('sequence')
-    .limit(PRODUCT_BATCH_SIZE);
+    .limit(ROWS_PER_BATCH);
   let lastSequence: number | undefined = 0;
   while (lastSequence !== undefined) {
     const products: Product[] = (await query.where('sequence', '>', lastSequence).execute()).map((row) =>

@@ -3,11 +3,11 @@ import type { LedgerEntry, Statement } from '@midmak/domain/contract/finance';
 import type { Store } from '@midmak/domain/contract/stores';
 import { splitIntoChunks } from '@midmak/domain/rules/collections';
 import { getStoreTime } from '@midmak/domain/rules/time';
+import { ROWS_PER_BATCH } from '../../sheets/batchSize';
 import type { OutputCell } from '../../sheets/protocol';
 import { writeWorkbook } from '../../sheets/workbooks';
 import { createAmountCell, createLabelCell } from './cells';
 
-const ROWS_PER_BATCH = 1000;
 const COLUMN_WIDTHS = [26, 22, 16, 18, 40];
 
 const LABELS = {

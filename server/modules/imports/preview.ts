@@ -7,9 +7,9 @@ import { findTable } from '@midmak/domain/rules/imports/table';
 import { assertProductCapacity } from '@midmak/domain/rules/productWrites';
 import type { Context } from '../../context';
 import type { ApiRequest } from '../../http/handlers';
+import { ROWS_PER_BATCH } from '../../sheets/batchSize';
 import { readSheets } from '../../sheets/readSheets';
 import { writeOnce } from '../../writes/idempotency';
-import { PRODUCT_BATCH_SIZE } from '../products/save';
 import { getStore } from '../stores/queries';
 import { loadWarehouses } from '../warehouses/queries';
 import { getProductCount, loadImportFacts } from './queries';
@@ -33,7 +33,7 @@ export async function createImportPreview(
   return writeOnce(context, request, async (db, id) => {
     const transaction = { ...context, db };
     const builder = createPreviewBuilder(layout, randomUUID);
-    for (const [batchIndex, rows] of splitIntoChunks(table.rows, PRODUCT_BATCH_SIZE).entries()) {
+    for (const [batchIndex, rows] of splitIntoChunks(table.rows, ROWS_PER_BATCH).entries()) {
       const facts = await loadImportFacts(transaction, storeId, listSkus(rows, layout));
       const commands = JSON.stringify(builder.addRows(rows, facts));
       await db.insertInto('importBatches').values({ storeId, importId: id, batchIndex, commands }).execute();

@@ -1,3 +1,4 @@
+import { sql, type RawBuilder } from 'kysely';
 import { requireRecord } from '@midmak/domain/contract/errors';
 import type { ImportPreview, ImportResult } from '@midmak/domain/contract/imports';
 import type { ImportCommand, ImportFacts } from '@midmak/domain/rules/imports/commands';
@@ -39,15 +40,27 @@ export async function* loadCommandBatches(
   }
 }
 
+/**
+ * One probe of the SKU index for each SKU. With `store_id = …` in place of the row comparison, the planner
+ * reads the whole store instead, since an import outgrows the store's statistics.
+ */
+function selectIdsBySku(storeId: string, skus: readonly string[]): RawBuilder<string[]> {
+  return sql`array(
+    select product.id from unnest(${skus.map(getSkuKey)}::text[]) as key, lateral (
+      select id from products
+      where (sku_key, store_id) between (key, ${storeId}::uuid) and (key, ${storeId}::uuid) and deleted_at is null
+      order by sku_key, store_id limit 1
+    ) as product
+  )`;
+}
+
 export async function loadImportFacts(
   context: Context,
   storeId: string,
   skus: readonly string[],
 ): Promise<ImportFacts> {
   const rows = await selectProducts(context.db)
-    .where(isAnyOf('skuKey', skus.map(getSkuKey)))
-    .where('storeId', '=', storeId)
-    .where('deletedAt', 'is', null)
+    .where(isAnyOf('id', selectIdsBySku(storeId, skus)))
     .execute();
   const products = new Map(rows.map((row) => [getSkuKey(row.sku), mapProductRow(context, row)]));
   const productIds = rows.map((row) => row.id);
