@@ -40,7 +40,7 @@ export function createSaleEntries(order: OrderAmounts, deliveredAt: string): New
 }
 
 /** The commission that has come back once `refundedAmount` is refunded in all. */
-function getReturnedCommission(order: OrderAmounts, refundedAmount: string): string {
+export function getReturnedCommission(order: OrderAmounts, refundedAmount: string): string {
   return prorateMoney(order.commission, refundedAmount, order.total);
 }
 

@@ -6,9 +6,11 @@ import type { ProductChange } from './products';
 import { findStockLine, getLineAvailability } from './stockLines';
 import { normalizeSearchText } from './text';
 
+export type TargetStatus = Exclude<OrderStatus, 'new'>;
+
 interface TransitionRule {
   from: OrderStatus;
-  to: OrderStatus;
+  to: TargetStatus;
   /** `advance` is the primary action of a status. `abort` ends the order and needs a reason. */
   kind: 'advance' | 'abort';
   /** What one ordered unit adds to its stock line. */
@@ -47,7 +49,7 @@ export function isOpenStatus(status: OrderStatus): boolean {
   return OPEN_ORDER_STATUSES.includes(status);
 }
 
-export function getNextStatus(from: OrderStatus, kind: TransitionRule['kind']): OrderStatus | undefined {
+export function getNextStatus(from: OrderStatus, kind: TransitionRule['kind']): TargetStatus | undefined {
   return TRANSITIONS.find((rule) => rule.from === from && rule.kind === kind)?.to;
 }
 

@@ -1,0 +1,81 @@
+import type { Tokens } from '@midmak/domain/contract/accounts';
+import { ApiError } from '@midmak/domain/contract/errors';
+import type { AppServices } from '../appServices';
+import { hasErrorCode } from './errors';
+import type { ApiClient } from './httpClient';
+
+export interface AuthorizedClient extends ApiClient {
+  getAccessToken(): string | undefined;
+}
+
+interface AuthorizedClientOptions {
+  http: ApiClient;
+  services: Pick<AppServices, 'tokenStore' | 'createId'>;
+  initialTokens: Tokens | null;
+  /** Aborted at sign-out. No request or refresh starts after that. */
+  signal: AbortSignal;
+  /** Called when the server rejects the refresh token. A network error never causes it. */
+  onExpired: () => void;
+}
+
+/** The client of one sign-in: it adds the access token and an idempotency key, and refreshes once after a 401. */
+export function createAuthorizedClient({
+  http,
+  services,
+  initialTokens,
+  signal,
+  onExpired,
+}: AuthorizedClientOptions): AuthorizedClient {
+  const { tokenStore, createId } = services;
+  let tokens = initialTokens;
+  let runningRefresh: Promise<Tokens> | null = null;
+
+  function assertSignedIn(): void {
+    if (signal.aborted) throw new ApiError('unauthorized');
+  }
+
+  async function refreshTokens(): Promise<Tokens> {
+    assertSignedIn();
+    try {
+      const renewed = await http.callRoute('refreshTokens', {
+        refreshToken: tokens?.refreshToken,
+        cookie: tokenStore.usesCookie,
+      });
+      assertSignedIn();
+      await tokenStore.saveTokens(renewed);
+      tokens = renewed;
+      return renewed;
+    } catch (error) {
+      if (hasErrorCode(error, 'unauthorized') && !signal.aborted) onExpired();
+      throw error;
+    }
+  }
+
+  /** Concurrent requests share one refresh. */
+  async function renewTokens(rejectedTokens: Tokens | null): Promise<Tokens> {
+    if (tokens && tokens !== rejectedTokens) return tokens;
+    runningRefresh ??= refreshTokens().finally(() => {
+      runningRefresh = null;
+    });
+    return runningRefresh;
+  }
+
+  return {
+    async callRoute(name, input, options = {}) {
+      const idempotencyKey = options.idempotencyKey ?? createId();
+      const sendWith = ({ accessToken }: Tokens): ReturnType<typeof http.callRoute<typeof name>> => {
+        assertSignedIn();
+        return http.callRoute(name, input, { ...options, idempotencyKey, accessToken });
+      };
+
+      const currentTokens = tokens ?? (await renewTokens(null));
+      try {
+        return await sendWith(currentTokens);
+      } catch (error) {
+        if (!hasErrorCode(error, 'unauthorized')) throw error;
+        return sendWith(await renewTokens(currentTokens));
+      }
+    },
+    getAccessToken: () => tokens?.accessToken,
+  };
+}

@@ -1,0 +1,102 @@
+import axios, { type AxiosResponse } from 'axios';
+import {
+  buildHttpRequest,
+  listMultipartFields,
+  parseErrorBody,
+  type HttpRequest,
+} from '@midmak/domain/contract/client';
+import { ApiError } from '@midmak/domain/contract/errors';
+import { fileOutput, noOutput, type Route } from '@midmak/domain/contract/route';
+import { routes, type RequestInput, type RouteName, type RouteOutput } from '@midmak/domain/contract/routes';
+import type { Observable } from '../observable';
+import { hasErrorCode, NetworkError } from './errors';
+
+const DEFAULT_TIMEOUT_MS = 20_000;
+/** For a request that carries a file or processes thousands of products. */
+export const LONG_TIMEOUT_MS = 180_000;
+
+export interface CallOptions {
+  accessToken?: string;
+  idempotencyKey?: string;
+  file?: Blob;
+  timeoutMs?: number;
+  onUploadProgress?: (fraction: number) => void;
+}
+
+export interface ApiClient {
+  /** Rejects with an ApiError or a NetworkError. */
+  callRoute<Name extends RouteName>(
+    name: Name,
+    input: RequestInput<Name>,
+    options?: CallOptions,
+  ): Promise<RouteOutput<Name>>;
+}
+
+function buildFormData(body: HttpRequest['body'], file: Blob): FormData {
+  const formData = new FormData();
+  for (const [name, value] of listMultipartFields(body)) formData.append(name, value);
+  formData.append('file', file);
+  return formData;
+}
+
+/** A captive portal or a proxy can answer in the API's place, with any status. That counts as no response. */
+function readOutput(route: Route, { status, headers, data }: AxiosResponse): unknown {
+  const contentType = String(headers['content-type'] ?? '');
+  const isJson = contentType.startsWith('application/json');
+  const isFile = route.output === fileOutput;
+
+  if (status === (route.status ?? 200)) {
+    if (route.output === noOutput) return undefined;
+    if (isFile && headers['content-disposition']) return { content: new Uint8Array(data), contentType };
+    if (isJson && typeof data === 'object') return data;
+  }
+  const body: unknown = isFile && isJson ? JSON.parse(new TextDecoder().decode(data)) : data;
+  const apiError = parseErrorBody(body, headers['retry-after']);
+  if (apiError) throw apiError;
+  if (status === 413) throw new ApiError('file_too_large');
+  throw new NetworkError(`${route.path} received status ${status} from something other than the API`);
+}
+
+/** The app's one axios client. Each outcome also tells `isOnline` whether the API can be reached. */
+export function createHttpClient(apiUrl: string, isOnline: Observable<boolean>): ApiClient {
+  const client = axios.create({ baseURL: apiUrl, withCredentials: true, validateStatus: null });
+
+  function sendRequest(
+    { method, url, body }: HttpRequest,
+    route: Route,
+    options: CallOptions,
+  ): Promise<AxiosResponse> {
+    const { accessToken, idempotencyKey, file, onUploadProgress } = options;
+    const isDownload = route.output === fileOutput;
+    return client
+      .request({
+        method,
+        url,
+        data: file ? buildFormData(body, file) : body,
+        headers: {
+          Authorization: accessToken && `Bearer ${accessToken}`,
+          'Idempotency-Key': body && idempotencyKey,
+        },
+        responseType: isDownload ? 'arraybuffer' : undefined,
+        timeout: options.timeoutMs ?? (file || isDownload ? LONG_TIMEOUT_MS : DEFAULT_TIMEOUT_MS),
+        onUploadProgress: onUploadProgress && ((event) => onUploadProgress(event.progress ?? 0)),
+      })
+      .catch((error: Error) => {
+        throw new NetworkError(`${route.path} failed: ${error.message}`);
+      });
+  }
+
+  return {
+    async callRoute(name, input, options = {}) {
+      const route: Route = routes[name];
+      try {
+        const output = readOutput(route, await sendRequest(buildHttpRequest(name, input), route, options));
+        isOnline.setValue(true);
+        return output as RouteOutput<typeof name>;
+      } catch (error) {
+        if (error instanceof NetworkError || hasErrorCode(error, 'unavailable')) isOnline.setValue(false);
+        throw error;
+      }
+    },
+  };
+}

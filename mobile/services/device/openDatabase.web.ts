@@ -1,0 +1,30 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import type { AppServices } from '../appServices';
+import { DATABASE_NAME } from '../database/migrations';
+
+/** Long enough for the page that a reload replaces to release the lock. */
+const LOCK_TIMEOUT_MS = 1000;
+
+/** Resolves with whether the lock was acquired. It is then held until the page unloads. */
+function acquireTabLock(signal?: AbortSignal): Promise<boolean> {
+  return new Promise((resolve) => {
+    const holdLock = (): Promise<never> => {
+      resolve(true);
+      return new Promise(() => undefined);
+    };
+    navigator.locks.request(DATABASE_NAME, { signal }, holdLock).catch(() => resolve(false));
+  });
+}
+
+/** Only one tab can open the database file, and it releases the file only by unloading. */
+export const openDatabase: AppServices['openDatabase'] = async ({ takeOver }) => {
+  const channel = new BroadcastChannel(DATABASE_NAME);
+  const lockRequest = acquireTabLock(takeOver ? undefined : AbortSignal.timeout(LOCK_TIMEOUT_MS));
+  if (takeOver) channel.postMessage('release');
+  if (!(await lockRequest)) return null;
+
+  channel.addEventListener('message', () => window.location.reload());
+  // Asks the browser not to evict the outbox when the disk runs low.
+  void navigator.storage.persist();
+  return openDatabaseAsync(DATABASE_NAME);
+};

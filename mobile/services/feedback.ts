@@ -1,0 +1,61 @@
+import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { AccessibilityInfo, Platform } from 'react-native';
+import Toast from 'react-native-toast-message';
+import type { Tone } from '@/constants/theme';
+import { createObservable } from './observable';
+
+export interface ToastContent {
+  tone: Tone;
+  title: string;
+  message?: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export interface DialogContent<Choice extends string> {
+  title: string;
+  message?: string;
+  choices: { id: Choice; label: string; variant: 'primary' | 'secondary' | 'danger' }[];
+  /** The label of the button that closes the dialog with no choice. */
+  cancelLabel?: string;
+}
+
+interface OpenDialog extends DialogContent<string> {
+  close(choice: string | null): void;
+}
+
+export const openDialog = createObservable<OpenDialog | null>(null);
+
+/** Android and browsers read a live region aloud. iOS has none. */
+export function announceOnIos(message: string): void {
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showToast(content: ToastContent): void {
+  const needsReading = content.action !== undefined || content.tone === 'red';
+  Toast.show({ type: 'app', props: content, visibilityTime: needsReading ? 8000 : 2500 });
+  announceOnIos([content.title, content.message].join(' '));
+}
+
+export function showSuccess(title: string): void {
+  // A device without a haptic engine rejects.
+  notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
+  showToast({ tone: 'green', title });
+}
+
+export function playTapHaptic(): void {
+  impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
+}
+
+/** Resolves with the id of the user's choice, or with null if she cancels. */
+export function showDialog<Choice extends string>(content: DialogContent<Choice>): Promise<Choice | null> {
+  openDialog.getValue()?.close(null);
+  return new Promise((resolve) => {
+    openDialog.setValue({
+      ...content,
+      close(choice) {
+        openDialog.setValue(null);
+        resolve(choice as Choice | null);
+      },
+    });
+  });
+}

@@ -1,0 +1,76 @@
+import type { ChangePage } from '@midmak/domain/contract/changes';
+import { hasErrorCode } from '../api/errors';
+import type { ApiClient } from '../api/httpClient';
+import { readValue, writeValue, type FeedState } from '../database/keyValues';
+import type { LocalDatabase } from '../database/localDatabase';
+import { createObservable, type Observable } from '../observable';
+import { clearMirror, saveChangePage } from './mirrorWrites';
+import type { Outbox } from './outbox';
+import { readEntries } from './outboxRows';
+
+const PAGE_TIMEOUT_MS = 45_000;
+const MIRROR_TABLES = ['products', 'warehouses', 'orders'] as const;
+
+export type MirrorTable = (typeof MIRROR_TABLES)[number];
+
+export interface ChangeFeed {
+  /** Null until the first page has arrived. */
+  state: Observable<FeedState | null>;
+  /** Saves the next page of changes to the mirror. Resolves with whether more pages remain. */
+  pullPage(): Promise<boolean>;
+}
+
+interface ChangeFeedOptions {
+  api: ApiClient;
+  database: LocalDatabase;
+  outbox: Outbox;
+  userId: string;
+  onTableChanged: (table: MirrorTable) => void;
+}
+
+export async function openChangeFeed({
+  api,
+  database,
+  outbox,
+  userId,
+  onTableChanged,
+}: ChangeFeedOptions): Promise<ChangeFeed> {
+  const state = createObservable(await readValue(database, 'feed'));
+
+  async function savePage(page: ChangePage): Promise<void> {
+    const syncedAt = page.hasMore ? (state.getValue()?.syncedAt ?? null) : new Date().toISOString();
+    const nextState = { cursor: page.cursor, productCount: page.productCount, syncedAt };
+    await database.runTransaction(async (sql) => {
+      await saveChangePage(sql, page, await readEntries(sql, userId));
+      await writeValue(sql, 'feed', nextState);
+    });
+    MIRROR_TABLES.filter((table) => page[table].length > 0).forEach(onTableChanged);
+    state.setValue(nextState);
+  }
+
+  async function restartFeed(): Promise<void> {
+    await database.runTransaction(clearMirror);
+    state.setValue(null);
+    await outbox.loadEntries();
+    MIRROR_TABLES.forEach(onTableChanged);
+  }
+
+  return {
+    state,
+    async pullPage() {
+      try {
+        const page = await api.callRoute(
+          'listChanges',
+          { cursor: state.getValue()?.cursor },
+          { timeoutMs: PAGE_TIMEOUT_MS },
+        );
+        await savePage(page);
+        return page.hasMore;
+      } catch (error) {
+        if (!hasErrorCode(error, 'cursor_expired')) throw error;
+        await restartFeed();
+        return true;
+      }
+    },
+  };
+}

@@ -1,0 +1,72 @@
+import { QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import type { Page } from '@midmak/domain/contract/route';
+import type { SqlExecutor } from '../database/localDatabase';
+import type { MirrorTable } from './changeFeed';
+import type { LocalProduct } from './edits';
+
+/** The first part of a query key tells where the data comes from. */
+export const SERVER_KEY = 'server';
+export const MIRROR_KEY = 'mirror';
+export const PRODUCT_LIST_KEY = [MIRROR_KEY, 'products', 'list'] as const;
+
+const MAX_PERSISTED_QUERIES = 200;
+const SERVER_STALE_TIME_MS = 60_000;
+
+function createQueryClient(): QueryClient {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      // The default network mode would hold a withdrawal made offline, and send it later by itself.
+      mutations: { networkMode: 'always', gcTime: 0 },
+      queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
+    },
+  });
+  queryClient.setQueryDefaults([SERVER_KEY], { staleTime: SERVER_STALE_TIME_MS, gcTime: Infinity });
+  queryClient.setQueryDefaults([MIRROR_KEY], { staleTime: Infinity, gcTime: 0 });
+  return queryClient;
+}
+
+/** A query client that starts with the server responses saved in SQLite, and saves each new one. */
+export async function restoreQueryClient(sql: SqlExecutor): Promise<QueryClient> {
+  const queryClient = createQueryClient();
+  const rows = await sql.getAllAsync<{ key: string; updated_at: number; json: string }>(
+    'select * from query_cache order by updated_at desc',
+    [],
+  );
+  for (const row of rows.slice(0, MAX_PERSISTED_QUERIES)) {
+    queryClient.setQueryData(JSON.parse(row.key) as QueryKey, JSON.parse(row.json), {
+      updatedAt: row.updated_at,
+    });
+  }
+  const newestSurplusRow = rows[MAX_PERSISTED_QUERIES];
+  if (newestSurplusRow)
+    await sql.runAsync('delete from query_cache where updated_at <= ?', [newestSurplusRow.updated_at]);
+
+  queryClient.getQueryCache().subscribe((event) => {
+    const { queryKey, queryHash, state } = event.query;
+    if (event.type !== 'updated' || event.action.type !== 'success' || queryKey[0] !== SERVER_KEY) return;
+    const row = [queryHash, state.dataUpdatedAt, JSON.stringify(state.data)];
+    // The response is already shown, and an unsaved one is fetched again at the next start.
+    sql.runAsync('insert or replace into query_cache values (?, ?, ?)', row).catch(() => undefined);
+  });
+  return queryClient;
+}
+
+export function invalidateMirror(queryClient: QueryClient, table: MirrorTable): void {
+  const queryKey = [MIRROR_KEY, table];
+  // Invalidation alone would not restart a query's first read, which may have begun before the change.
+  void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
+}
+
+/** Shows changed products in the open lists at once, before those lists are read again. */
+export function showProductChanges(queryClient: QueryClient, products: readonly LocalProduct[]): void {
+  const productsById = new Map(products.map((product) => [product.id, product]));
+  const updatePage = (page: Page<LocalProduct>): Page<LocalProduct> => ({
+    ...page,
+    items: page.items.map((item) => productsById.get(item.id) ?? item),
+  });
+  queryClient.setQueriesData<InfiniteData<Page<LocalProduct>>>(
+    { queryKey: PRODUCT_LIST_KEY },
+    (data) => data && { ...data, pages: data.pages.map(updatePage) },
+  );
+  invalidateMirror(queryClient, 'products');
+}
