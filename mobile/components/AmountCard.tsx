@@ -1,0 +1,59 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Tone } from '@/constants/theme';
+import { useFormatter } from '@/hooks/useFormatter';
+import { isNegative } from '@midmak/domain/rules/money';
+import { AppText } from './AppText';
+import { SectionCard } from './Card';
+import { Icon, IconDisc, type IconName } from './Icon';
+import { Column, Row } from './Layout';
+
+/** An amount with more characters is set smaller, so that it stays on one line. */
+const MAX_LARGE_AMOUNT_LENGTH = 10;
+
+interface AmountCardProps {
+  label: string;
+  amount: string;
+  icon: IconName;
+  tone: Tone;
+  /** The main figure of a screen is larger, and gold. */
+  isMain?: boolean;
+  onPress?: () => void;
+  testID?: string;
+}
+
+export function AmountCard({
+  label,
+  amount,
+  icon,
+  tone,
+  isMain,
+  children,
+  ...card
+}: PropsWithChildren<AmountCardProps>): ReactNode {
+  const { formatMoney } = useFormatter();
+  const positiveColor = isMain ? 'gold' : 'text';
+  return (
+    <SectionCard gap={8} style={!isMain && styles.compact} {...card}>
+      <Row gap={12}>
+        <IconDisc name={icon} tone={tone} size={44} />
+        <Column grow>
+          <AppText variant="caption" color="secondary">
+            {label}
+          </AppText>
+          <AppText
+            variant={isMain && amount.length <= MAX_LARGE_AMOUNT_LENGTH ? 'display' : 'figure'}
+            color={isNegative(amount) ? 'red' : positiveColor}
+            maxFontSizeMultiplier={1.15}
+          >
+            {formatMoney(amount)}
+          </AppText>
+        </Column>
+        {card.onPress && <Icon name="chevron-forward" size={16} color="secondary" />}
+      </Row>
+      {children}
+    </SectionCard>
+  );
+}
+
+const styles = StyleSheet.create({ compact: { paddingVertical: 12 } });

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { TYPOGRAPHY, type ForegroundColor } from '@/constants/theme';
+import { useAppearance } from '@/context/AppearanceContext';
+import { useLocale } from '@/context/LocaleContext';
+
+export type TextVariant = keyof typeof TYPOGRAPHY;
+type Alignment = 'start' | 'center' | 'end';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ForegroundColor;
+  align?: Alignment;
+  /** `auto` for what a person typed, `ltr` for a code. The default is the language's direction. */
+  direction?: 'auto' | 'ltr';
+  /** Takes the free space of a row. */
+  grow?: boolean;
+}
+
+/** A phone swaps left and right in a right-to-left layout. A browser does not. */
+function getTextAlign(align: Alignment, isRtl: boolean): TextStyle['textAlign'] {
+  if (align === 'center') return align;
+  const isMirrored = isRtl && Platform.OS === 'web';
+  return (align === 'start') === isMirrored ? 'right' : 'left';
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align = 'start',
+  direction,
+  grow,
+  style,
+  ...props
+}: AppTextProps): ReactNode {
+  const { colors } = useAppearance();
+  const locale = useLocale();
+  const textStyle: TextStyle = {
+    color: colors[color],
+    textAlign: getTextAlign(align, locale.isRtl),
+    writingDirection: direction === 'auto' ? undefined : (direction ?? locale.direction),
+  };
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      style={[styles[variant], grow ? styles.grow : styles.shrink, textStyle, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ ...TYPOGRAPHY, grow: { flex: 1 }, shrink: { flexShrink: 1 } });

@@ -1,0 +1,120 @@
+import { useState, type ReactNode } from 'react';
+import { useController, type Control, type FieldValues, type Path, type PathValue } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { parseAmount, parseQuantity } from '@midmak/domain/rules/numbers';
+import { IconButton } from '../IconButton';
+import { SwitchRow } from '../SwitchRow';
+import { PickerField, type PickerFieldProps } from './PickerField';
+import { TextField, type TextFieldProps } from './TextField';
+
+export interface Binding<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: Path<Values>;
+}
+
+interface FormTextFieldProps<Values extends FieldValues, Output>
+  extends Binding<Values, Output>, TextFieldProps {
+  /** Rewrites the text when the user leaves the field, never while she types. */
+  formatOnBlur?: (text: string) => string;
+}
+
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  defaultValue,
+  formatOnBlur,
+  ...props
+}: FormTextFieldProps<Values, Output>): ReactNode {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name, defaultValue: defaultValue as PathValue<Values, Path<Values>> });
+
+  function formatValue(): void {
+    const text = formatOnBlur?.(value) ?? value;
+    if (text !== value) onChange(text);
+  }
+
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={formatValue}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
+}
+
+const NUMBER_PARSERS = { amount: parseAmount, quantity: parseQuantity };
+
+/** Shows what was understood when the user leaves it. */
+export function FormNumberField<Values extends FieldValues, Output>({
+  kind,
+  ...props
+}: FormTextFieldProps<Values, Output> & { kind: keyof typeof NUMBER_PARSERS }): ReactNode {
+  function formatNumberText(text: string): string {
+    const result = NUMBER_PARSERS[kind](text);
+    return result.ok ? String(result.value) : text;
+  }
+  return (
+    <FormTextField
+      isCode
+      selectTextOnFocus
+      inputMode={kind === 'amount' ? 'decimal' : 'numeric'}
+      formatOnBlur={formatNumberText}
+      {...props}
+    />
+  );
+}
+
+export function FormPasswordField<Values extends FieldValues, Output>(
+  props: FormTextFieldProps<Values, Output>,
+): ReactNode {
+  const { t } = useTranslation();
+  const [isVisible, setIsVisible] = useState(false);
+  const toggle = (
+    <IconButton
+      variant="muted"
+      icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
+      label={t(isVisible ? 'form.hideCharacters' : 'form.showCharacters')}
+      onPress={() => setIsVisible(!isVisible)}
+    />
+  );
+  return (
+    <FormTextField
+      isCode
+      icon="lock-closed-outline"
+      autoComplete="current-password"
+      secureTextEntry={!isVisible}
+      trailing={toggle}
+      {...props}
+    />
+  );
+}
+
+export function FormPicker<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Binding<Values, Output> & Omit<PickerFieldProps<string>, 'value' | 'onChange'>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <PickerField<string>
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
+}
+
+export function FormSwitch<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Binding<Values, Output> & { title: string; detail?: string }): ReactNode {
+  const { field } = useController({ control, name });
+  return <SwitchRow value={field.value} onChange={field.onChange} {...props} />;
+}

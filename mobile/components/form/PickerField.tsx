@@ -1,0 +1,102 @@
+import { Picker } from '@react-native-picker/picker';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { FONTS } from '@/constants/theme';
+import { useAppearance } from '@/context/AppearanceContext';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { Sheet } from '../overlays/Sheet';
+import type { Option } from '../Segments';
+import { Touchable } from '../Touchable';
+import { Field, FieldBox, type FieldProps } from './Field';
+
+export interface PickerFieldProps<Value> extends FieldProps {
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/**
+ * The field draws its own value. On Android and in a browser, an invisible picker over it opens the
+ * system's list. On iOS the picker is a wheel, which opens in a sheet.
+ */
+export function PickerField<Value extends string>({
+  options,
+  value,
+  onChange,
+  ...field
+}: PickerFieldProps<Value>): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useAppearance();
+  const [isOpen, setIsOpen] = useState(false);
+  const isWheel = Platform.OS === 'ios';
+  const selectedLabel = options.find((option) => option.value === value)?.label;
+
+  const picker = (
+    <Picker<Value>
+      selectedValue={value}
+      onValueChange={(selected) => onChange(selected)}
+      onFocus={() => setIsOpen(true)}
+      onBlur={() => setIsOpen(false)}
+      prompt={field.label}
+      accessibilityLabel={field.label}
+      style={!isWheel && styles.overlay}
+      itemStyle={{ color: colors.text, fontFamily: FONTS.regular }}
+    >
+      {options.map((option) => (
+        <Picker.Item key={option.value} {...option} />
+      ))}
+    </Picker>
+  );
+
+  function openWheel(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  return (
+    <Field {...field}>
+      <FieldBox hasError={Boolean(field.error)} isFocused={isOpen}>
+        <AppText
+          grow
+          aria-hidden
+          direction="auto"
+          numberOfLines={1}
+          color={value ? 'text' : 'secondary'}
+          style={styles.value}
+        >
+          {selectedLabel}
+        </AppText>
+        <Icon name="chevron-down" size={16} color="secondary" />
+        {isWheel ? (
+          <Touchable
+            aria-label={field.label}
+            aria-valuetext={selectedLabel}
+            onPress={openWheel}
+            style={StyleSheet.absoluteFill}
+          >
+            {null}
+          </Touchable>
+        ) : (
+          picker
+        )}
+      </FieldBox>
+      {isWheel && isOpen && (
+        <Sheet
+          title={field.label}
+          onClose={() => setIsOpen(false)}
+          footer={<Button label={t('common.done')} onPress={() => setIsOpen(false)} />}
+        >
+          {picker}
+        </Sheet>
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', top: 0, bottom: 0, start: 0, end: 0, opacity: 0 },
+  value: { fontSize: 16, lineHeight: 24 },
+});

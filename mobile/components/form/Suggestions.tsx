@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Chip } from '../ChipRow';
+import { Row } from '../Layout';
+import type { Binding } from './FormFields';
+
+/** Usual answers for a text field, which fill it with one tap. */
+export function Suggestions<Values extends FieldValues, Output>({
+  suggestions,
+  ...binding
+}: Binding<Values, Output> & { suggestions: readonly string[] }): ReactNode {
+  const { value, onChange } = useController(binding).field;
+  return (
+    <Row wrap style={styles.row}>
+      {suggestions.map((text) => (
+        <Chip key={text} label={text} isSelected={value === text} onPress={() => onChange(text)} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { rowGap: 0 } });

@@ -1,0 +1,116 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { FONTS } from '@/constants/theme';
+import { useAppearance } from '@/context/AppearanceContext';
+import { useLocale } from '@/context/LocaleContext';
+import { countCodePoints } from '@midmak/domain/rules/text';
+import { AppText } from '../AppText';
+import { Icon, type IconName } from '../Icon';
+import { Field, FieldBox, type FieldProps } from './Field';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+  icon?: IconName;
+  /** A currency or a unit. */
+  suffix?: string;
+  /** Shows a counter. Longer text is kept, and is an error. */
+  lengthLimit?: number;
+  /** For an IBAN, SKU, email or number: left to right, and not corrected. */
+  isCode?: boolean;
+  trailing?: ReactNode;
+  boxStyle?: StyleProp<ViewStyle>;
+  minLineCount?: number;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  grow,
+  icon,
+  suffix,
+  lengthLimit,
+  isCode,
+  trailing,
+  boxStyle,
+  minLineCount = 1,
+  ...input
+}: TextFieldProps): ReactNode {
+  const { colors, isDark } = useAppearance();
+  const { isRtl, direction } = useLocale();
+  const [isFocused, setIsFocused] = useState(false);
+  const typedDirection = isCode ? 'ltr' : undefined;
+
+  return (
+    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} grow={grow}>
+      <FieldBox
+        hasError={Boolean(error)}
+        isFocused={isFocused}
+        style={[trailing ? styles.boxWithControl : null, boxStyle]}
+      >
+        {icon && <Icon name={icon} />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          autoCorrect={!isCode}
+          autoCapitalize={isCode ? 'none' : undefined}
+          placeholderTextColor={colors.secondary}
+          cursorColor={colors.accent}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          {...input}
+          onFocus={(event) => {
+            setIsFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            input.onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            input.multiline && [styles.multiline, { minHeight: 22 + 24 * minLineCount }],
+            // Unlike Text, TextInput does not swap left and right in a right-to-left layout.
+            {
+              color: colors.text,
+              textAlign: isRtl ? 'right' : 'left',
+              writingDirection: input.value ? typedDirection : direction,
+            },
+          ]}
+        />
+        {suffix ? (
+          <AppText variant="label" color="secondary">
+            {suffix}
+          </AppText>
+        ) : null}
+        {lengthLimit !== undefined && isFocused && (
+          <AppText
+            variant="caption"
+            color="secondary"
+            direction="ltr"
+            style={input.multiline && styles.multilineCounter}
+          >
+            {countCodePoints(input.value ?? '')}/{lengthLimit}
+          </AppText>
+        )}
+        {trailing}
+      </FieldBox>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  boxWithControl: { paddingEnd: 0 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    padding: 0,
+    fontFamily: FONTS.regular,
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { maxHeight: 190, paddingTop: 11, paddingBottom: 11, textAlignVertical: 'top' },
+  multilineCounter: { alignSelf: 'flex-end', paddingBottom: 8 },
+});

@@ -1,0 +1,77 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { GUTTER, RADIUS } from '@/constants/theme';
+import { useAppearance } from '@/context/AppearanceContext';
+import { useBottomInset } from '@/hooks/useKeyboard';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { Column, Row } from '../Layout';
+import { SlideIn } from './SlideIn';
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  footer?: ReactNode;
+}
+
+/** A bottom sheet. It is open for as long as it is mounted. */
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  footer,
+  children,
+}: PropsWithChildren<SheetProps>): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useAppearance();
+  const paddingBottom = useBottomInset() + GUTTER;
+
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onClose}
+        overlayAccessibilityLabel={t('common.dismiss')}
+        style={styles.modal}
+        contentContainerStyle={styles.container}
+      >
+        <SlideIn
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[styles.sheet, { backgroundColor: colors.card, paddingBottom }]}
+        >
+          <Row style={styles.heading}>
+            <Column grow>
+              <AppText variant="title" role="heading">
+                {title}
+              </AppText>
+              {subtitle ? (
+                <AppText variant="caption" color="secondary" direction="auto" numberOfLines={2}>
+                  {subtitle}
+                </AppText>
+              ) : null}
+            </Column>
+            <IconButton variant="muted" icon="close" label={t('common.close')} onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </SlideIn>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { justifyContent: 'flex-end', marginBottom: 0 },
+  container: { maxHeight: '94%', justifyContent: 'flex-end' },
+  sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  heading: { paddingStart: GUTTER, paddingEnd: 8, paddingVertical: 12 },
+  content: { gap: 12, paddingHorizontal: GUTTER },
+  footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: GUTTER },
+});

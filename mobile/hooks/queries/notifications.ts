@@ -1,0 +1,24 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { Notification } from '@midmak/domain/contract/notifications';
+import type { RouteOutput } from '@midmak/domain/contract/routes';
+import type { PagedResource, Resource } from './resource';
+import { getServerKey, useServerList, useServerQuery, useServerWrite, type Write } from './serverQueries';
+
+export function useNotifications(): PagedResource<Notification> {
+  return useServerList('notifications', 'listNotifications', {});
+}
+
+export function useMarkNotificationsRead(): Write<'markNotificationsRead'> {
+  return useServerWrite('markNotificationsRead', ['notifications', 'home']);
+}
+
+export function useNotificationSettings(): Resource<RouteOutput<'getNotificationSettings'>> {
+  return useServerQuery('notifications', 'getNotificationSettings', {});
+}
+
+export function useSaveNotificationSettings(): Write<'saveNotificationSettings'> {
+  const queryClient = useQueryClient();
+  return useServerWrite('saveNotificationSettings', [], (settings) =>
+    queryClient.setQueryData(getServerKey('notifications', 'getNotificationSettings', {}), settings),
+  );
+}

@@ -1,0 +1,40 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { hasErrorCode, isRejection } from '@/services/api/errors';
+import { describeError } from '@/services/errorText';
+import { showToast } from '@/services/feedback';
+
+export interface Action<Args extends unknown[]> {
+  run: (...args: Args) => Promise<void>;
+  isPending: boolean;
+}
+
+/** Runs one call at a time. A failure shows a toast, with Retry unless the server rejected the request. */
+export function useAction<Args extends unknown[]>(
+  perform: (...args: Args) => Promise<unknown>,
+): Action<Args> {
+  const { t } = useTranslation();
+  const [isPending, setIsPending] = useState(false);
+  const isRunning = useRef(false);
+
+  async function run(...args: Args): Promise<void> {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    setIsPending(true);
+    try {
+      await perform(...args);
+    } catch (error) {
+      // The sign-in screen is about to say that the session ended.
+      if (hasErrorCode(error, 'unauthorized')) return;
+      const action = isRejection(error)
+        ? undefined
+        : { label: t('common.retry'), onPress: () => void run(...args) };
+      showToast({ tone: 'red', title: describeError(t, error), action });
+    } finally {
+      isRunning.current = false;
+      setIsPending(false);
+    }
+  }
+
+  return { run, isPending };
+}
