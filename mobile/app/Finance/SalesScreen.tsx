@@ -1,0 +1,139 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AmountCard } from '@/components/AmountCard';
+import { AppText } from '@/components/AppText';
+import { BarChart } from '@/components/BarChart';
+import { Section } from '@/components/Card';
+import { Divider } from '@/components/Layout';
+import { MenuRow } from '@/components/MenuRow';
+import { Screen } from '@/components/screen/Screen';
+import { ScrollBody } from '@/components/screen/ScrollBody';
+import { Segments } from '@/components/Segments';
+import { EmptyState } from '@/components/states/EmptyState';
+import { Placeholder } from '@/components/states/Placeholder';
+import { SummaryLine } from '@/components/SummaryLine';
+import { useSalesReport } from '@/hooks/queries/finance';
+import { useFormatter } from '@/hooks/useFormatter';
+import { formatNumber, formatSignedNumber, isolateLtr } from '@/services/format';
+import {
+  SALES_PERIODS,
+  type SalesPeriod,
+  type SalesReport,
+  type SoldProduct,
+} from '@midmak/domain/contract/sales';
+import { getPercentChange } from '@midmak/domain/rules/sales';
+
+const URGENT_DAYS_OF_STOCK = 7;
+
+function Comparison({ current, previous }: SalesReport): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const change = getPercentChange(current.amount, previous.amount);
+  return (
+    <AmountCard
+      isMain
+      testID="sales-total"
+      icon="stats-chart"
+      tone="green"
+      label={t('sales.total')}
+      amount={current.amount}
+    >
+      <Divider />
+      <SummaryLine label={t('sales.orderCount')} value={formatNumber(current.orderCount)} />
+      <SummaryLine label={t('sales.previous')} value={formatMoney(previous.amount)} />
+      {change !== null && (
+        <SummaryLine
+          label={t('sales.change')}
+          value={isolateLtr(`${formatSignedNumber(change)}%`)}
+          color={change < 0 ? 'red' : 'green'}
+        />
+      )}
+      <AppText variant="caption" color="secondary">
+        {t('sales.basis')}
+      </AppText>
+    </AmountCard>
+  );
+}
+
+function Details({ daily, bestSellers, runningOut }: SalesReport): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney, formatQuantity, formatCalendarDate, getProductName } = useFormatter();
+  const { navigate } = useNavigation();
+  const getRowProps = (product: SoldProduct): { title: string; onPress: () => void } => ({
+    title: getProductName(product),
+    onPress: () => navigate('ProductStock', { productId: product.productId }),
+  });
+
+  function describeStock({ availableQuantity, daysOfStock, unit }: SoldProduct): string {
+    if (availableQuantity === 0) return t('products.status.out_of_stock');
+    return `${formatQuantity(availableQuantity, unit)} · ${t('sales.daysOfStock', { count: daysOfStock })}`;
+  }
+
+  return (
+    <>
+      <Section icon="bar-chart" title={t('sales.daily')}>
+        <BarChart
+          description={t('sales.daily')}
+          color="accent"
+          height={200}
+          bars={daily.map((day) => ({
+            label: formatCalendarDate(day.date, 'D/M'),
+            value: Number(day.amount),
+          }))}
+        />
+      </Section>
+      <Section icon="trophy" title={t('sales.bestSellers')} gap={0}>
+        {bestSellers.map((product) => (
+          <MenuRow
+            key={product.productId}
+            {...getRowProps(product)}
+            icon="trending-up"
+            tone="green"
+            detail={`${formatMoney(product.amount)} · ${formatQuantity(product.soldQuantity, product.unit)}`}
+          />
+        ))}
+      </Section>
+      {runningOut.length > 0 && (
+        <Section icon="hourglass" title={t('sales.runningOut')} gap={0}>
+          {runningOut.map((product) => (
+            <MenuRow
+              key={product.productId}
+              {...getRowProps(product)}
+              icon="layers-outline"
+              tone={product.daysOfStock <= URGENT_DAYS_OF_STOCK ? 'amber' : 'blue'}
+              detail={describeStock(product)}
+            />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}
+
+export function SalesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [period, setPeriod] = useState<SalesPeriod>('30');
+  const resource = useSalesReport(period);
+  const report = resource.data;
+  const options = SALES_PERIODS.map((value) => ({ value, label: t('sales.days', { count: Number(value) }) }));
+
+  return (
+    <Screen
+      title={t('sales.title')}
+      toolbar={<Segments label={t('sales.period')} options={options} value={period} onChange={setPeriod} />}
+    >
+      <ScrollBody onRefresh={resource.refresh}>
+        {report ? <Comparison {...report} /> : <Placeholder resource={resource} />}
+        {report && report.current.orderCount > 0 && <Details {...report} />}
+        {report?.current.orderCount === 0 && (
+          <EmptyState
+            icon="stats-chart-outline"
+            title={t('sales.emptyTitle')}
+            message={t('sales.emptyMessage')}
+          />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '@/services/feedback';
+import type { Notification } from '@midmak/domain/contract/notifications';
+import { KIND_ICONS, useNotificationText } from './useNotificationText';
+import { useOpenNotification } from './useOpenNotification';
+
+/** Returns a function that shows a notification once, although it may come both by socket and by push. */
+export function useNotificationBanner(): (notification: Notification) => void {
+  const { t } = useTranslation();
+  const getText = useNotificationText();
+  const openNotification = useOpenNotification();
+  const shownIds = useRef(new Set<string>());
+
+  return (notification) => {
+    if (shownIds.current.has(notification.id)) return;
+    shownIds.current.add(notification.id);
+    showToast({
+      ...getText(notification.content),
+      tone: KIND_ICONS[notification.content.kind].tone,
+      action: { label: t('notifications.view'), onPress: () => openNotification(notification) },
+    });
+  };
+}

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/IconButton';
+import { PlaceholderScreen } from '@/components/screen/Screen';
+import { Shortcuts } from '@/components/Shortcuts';
+import { useProduct } from '@/hooks/queries/products';
+import { useWarehouses } from '@/hooks/queries/warehouses';
+import { isolateLtr } from '@/services/format';
+import type { LocalProduct } from '@/services/offline/edits';
+import type { Warehouse } from '@midmak/domain/contract/warehouses';
+import type { ScreenProps } from '../navigation/routes';
+import { ProductEditor } from './editor/ProductEditor';
+import { useEditForm } from './editor/useEditForm';
+import { useProductActions } from './editor/useProductActions';
+
+function EditProductForm({
+  product,
+  warehouses,
+}: {
+  product: LocalProduct;
+  warehouses: Warehouse[];
+}): ReactNode {
+  const { t } = useTranslation();
+  const { navigate, goBack } = useNavigation();
+  const productId = product.id;
+  const form = useEditForm(product, warehouses);
+  const { changeStatus, deleteProduct } = useProductActions(product, () => {
+    form.markSaved();
+    goBack();
+  });
+  const visibilityShortcuts = {
+    published: [{ icon: 'eye-off', label: t('products.hide'), onPress: () => changeStatus.run('hidden') }],
+    hidden: [{ icon: 'eye', label: t('products.show'), onPress: () => changeStatus.run('published') }],
+    draft: [],
+  } as const;
+
+  return (
+    <ProductEditor
+      title={t('products.editTitle')}
+      subtitle={isolateLtr(product.sku)}
+      actions={
+        <IconButton
+          variant="danger"
+          icon="trash-outline"
+          label={t('products.delete')}
+          onPress={deleteProduct.run}
+        />
+      }
+      form={form}
+      warehouses={warehouses}
+      product={product}
+    >
+      <Shortcuts
+        disabled={changeStatus.isPending}
+        shortcuts={[
+          { icon: 'layers', label: t('stock.title'), onPress: () => navigate('ProductStock', { productId }) },
+          { icon: 'star', label: t('reviews.title'), onPress: () => navigate('Reviews', { productId }) },
+          {
+            icon: 'copy',
+            label: t('products.duplicate'),
+            onPress: () => navigate('NewProduct', { copyOf: productId }),
+          },
+          ...visibilityShortcuts[product.status],
+        ]}
+      />
+    </ProductEditor>
+  );
+}
+
+export function EditProductScreen({ route }: ScreenProps<'EditProduct'>): ReactNode {
+  const { t } = useTranslation();
+  const product = useProduct(route.params.productId);
+  const warehouses = useWarehouses();
+  if (!product.data) return <PlaceholderScreen title={t('products.editTitle')} resource={product} />;
+  if (!warehouses.data) return <PlaceholderScreen title={t('products.editTitle')} resource={warehouses} />;
+  return <EditProductForm product={product.data} warehouses={warehouses.data} />;
+}

@@ -1,0 +1,107 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { FirstSyncProgress } from '@/components/FirstSyncProgress';
+import { SearchField } from '@/components/form/SearchField';
+import { IconButton } from '@/components/IconButton';
+import { Fab } from '@/components/screen/Fab';
+import { PagedList } from '@/components/screen/PagedList';
+import { Screen } from '@/components/screen/Screen';
+import { EmptyState, NoResults } from '@/components/states/EmptyState';
+import { useProductCount, useProducts } from '@/hooks/queries/products';
+import { formatNumber } from '@/services/format';
+import type { ProductFilter } from '@midmak/domain/contract/products';
+import type { TabProps } from '../navigation/routes';
+import { BulkActions } from './bulk/BulkActions';
+import { useProductSelection } from './bulk/useProductSelection';
+import { ProductFilters } from './components/ProductFilters';
+import { ProductRow } from './components/ProductRow';
+
+export function ProductsScreen({ route, navigation }: TabProps<'Products'>): ReactNode {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const { view, warehouseId, category } = route.params ?? {};
+  const filter: ProductFilter = {
+    q: query || undefined,
+    warehouseId,
+    category,
+    ...(view === 'low_stock' ? { lowStock: true } : { status: view }),
+  };
+  const products = useProducts(filter);
+  const matchCount = useProductCount(filter).data;
+  const totalCount = useProductCount({}).data;
+  const selection = useProductSelection(filter, matchCount ?? 0);
+  const openProduct = useCallback(
+    (productId: string) => navigation.navigate('EditProduct', { productId }),
+    [navigation],
+  );
+  const addProduct = (): void => navigation.navigate('NewProduct');
+  const openSheets = (): void => navigation.navigate('ImportExport');
+
+  return (
+    <Screen
+      isTab
+      title={t('tabs.Products')}
+      subtitle={
+        matchCount === undefined
+          ? ' '
+          : t('products.count', { count: matchCount, number: formatNumber(matchCount) })
+      }
+      actions={
+        selection.isActive ? (
+          <Button compact variant="text" label={t('common.done')} onPress={selection.stop} />
+        ) : (
+          <>
+            {Boolean(totalCount) && (
+              <Button compact variant="text" label={t('common.select')} onPress={selection.start} />
+            )}
+            <IconButton icon="swap-vertical-outline" label={t('sheets.title')} onPress={openSheets} />
+          </>
+        )
+      }
+      toolbar={
+        <>
+          <SearchField label={t('products.search')} onSearch={setQuery} />
+          <ProductFilters filters={{ view, warehouseId, category }} onChange={navigation.setParams} />
+          <FirstSyncProgress loadedCount={totalCount} />
+        </>
+      }
+      footer={selection.isActive && <BulkActions selection={selection} />}
+    >
+      <PagedList
+        hasFab
+        hasThumbnails
+        resource={products}
+        scrollResetKey={JSON.stringify(filter)}
+        renderItem={(product) => (
+          <ProductRow
+            product={product}
+            isSelected={selection.isSelected(product.id)}
+            onPress={selection.isActive ? selection.toggleId : openProduct}
+            onLongPress={selection.startWith}
+          />
+        )}
+        empty={
+          totalCount ? (
+            <NoResults />
+          ) : (
+            <EmptyState
+              icon="cube-outline"
+              title={t('products.emptyTitle')}
+              message={t('products.emptyMessage')}
+            >
+              <Button
+                compact
+                variant="secondary"
+                icon="document-attach-outline"
+                label={t('home.importSheet')}
+                onPress={openSheets}
+              />
+            </EmptyState>
+          )
+        }
+      />
+      {!selection.isActive && <Fab label={t('products.add')} onPress={addProduct} />}
+    </Screen>
+  );
+}

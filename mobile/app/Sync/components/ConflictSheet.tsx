@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useSession } from '@/context/SessionContext';
+import { useServerProduct } from '@/hooks/queries/edits';
+import { useAction } from '@/hooks/useAction';
+import { useFormatter } from '@/hooks/useFormatter';
+import { getProductUpdate, type OutboxEntry } from '@/services/offline/edits';
+import { listConflicts } from '@/services/offline/resolveConflict';
+import { saveResolution } from '@/services/offline/submitEdit';
+import type { ProductUpdate } from '@midmak/domain/contract/products';
+import { FieldChoices, LineChoices } from './ConflictChoices';
+
+/** Asks about the entry's conflicts one at a time, always against the server's latest values. */
+export function ConflictSheet({ entry, onClose }: { entry: OutboxEntry; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { getProductName } = useFormatter();
+  const session = useSession();
+  const product = useServerProduct(entry.product.id).data;
+  const update = getProductUpdate(entry.edit);
+  const resolution = useAction((resolved: ProductUpdate) => saveResolution(session, entry, resolved));
+  if (!product || !update) return null;
+
+  const [conflict] = listConflicts(entry, product);
+  const choiceProps = { product, update, onResolve: resolution.run };
+  return (
+    <Sheet
+      title={t(conflict?.kind === 'quantity' ? 'conflict.quantityTitle' : 'conflict.fieldTitle')}
+      subtitle={getProductName(product)}
+      onClose={onClose}
+      footer={<Button compact variant="text" label={t('conflict.later')} onPress={onClose} />}
+    >
+      {conflict?.kind === 'field' ? (
+        <FieldChoices conflict={conflict} {...choiceProps} />
+      ) : (
+        conflict && <LineChoices conflict={conflict} {...choiceProps} />
+      )}
+      {!conflict && (
+        <>
+          <AppText color="secondary">{t('conflict.gone')}</AppText>
+          <Button label={t('common.retry')} onPress={() => resolution.run(update)} />
+        </>
+      )}
+    </Sheet>
+  );
+}

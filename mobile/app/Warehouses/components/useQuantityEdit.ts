@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { typedQuantity } from '@/hooks/form/typedFields';
+import { useSubmitEdit } from '@/hooks/queries/edits';
+import { useDrafts, useDraftValue } from '@/hooks/useDrafts';
+import { describeError } from '@/services/errorText';
+import { showToast } from '@/services/feedback';
+import { ApiError } from '@midmak/domain/contract/errors';
+import { quantityField } from '@midmak/domain/contract/fields';
+import type { ProductState, StockLine } from '@midmak/domain/contract/products';
+import { encodeValueError, parseInput } from '@midmak/domain/contract/validation';
+
+const schema = typedQuantity.pipe(quantityField);
+
+interface QuantityDraft {
+  text: string;
+  /** The quantity on the screen when she began to type. */
+  seenQuantity: number;
+}
+
+interface QuantityEdit {
+  text: string;
+  error: string | undefined;
+  isChanged: boolean;
+  changeText: (text: string) => void;
+  /** Reads the latest draft when called, so a delayed or repeated call is safe. */
+  commit: () => Promise<void>;
+  revert: () => void;
+}
+
+/** The state of one inline quantity, from the first keystroke to the outbox. */
+export function useQuantityEdit(product: ProductState, line: StockLine): QuantityEdit {
+  const { t } = useTranslation();
+  const submitEdit = useSubmitEdit();
+  const drafts = useDrafts();
+  const draftKey = `quantity:${line.id}`;
+  const [draft, setDraft] = useDraftValue<QuantityDraft>(draftKey);
+  const [error, setError] = useState<string>();
+  /** The quantity on its way to the outbox, shown until `line` has it. */
+  const [savingQuantity, setSavingQuantity] = useState<number>();
+  const shownQuantity = savingQuantity ?? line.quantity;
+  if (savingQuantity === line.quantity) setSavingQuantity(undefined);
+
+  async function commit(): Promise<void> {
+    const typed = drafts.getDraft<QuantityDraft>(draftKey);
+    if (!typed) return;
+    try {
+      const quantity = parseInput(schema, typed.text);
+      setDraft(undefined);
+      if (quantity === typed.seenQuantity) return;
+      setSavingQuantity(quantity);
+      const input = {
+        productId: product.id,
+        warehouseId: line.warehouseId,
+        quantity,
+        expectedQuantity: typed.seenQuantity,
+      };
+      await submitEdit(product, { route: 'setStockLine', input }).finally(() =>
+        setSavingQuantity((current) => (current === quantity ? undefined : current)),
+      );
+    } catch (failure) {
+      setDraft(typed);
+      if (failure instanceof ApiError) setError(encodeValueError(failure.fields[0] ?? failure));
+      else showToast({ tone: 'red', title: describeError(t, failure) });
+    }
+  }
+
+  return {
+    text: draft?.text ?? String(shownQuantity),
+    error,
+    isChanged: draft !== undefined,
+    commit,
+    changeText(text) {
+      setError(undefined);
+      setDraft({ text, seenQuantity: draft?.seenQuantity ?? shownQuantity });
+    },
+    revert() {
+      setError(undefined);
+      setDraft(undefined);
+    },
+  };
+}

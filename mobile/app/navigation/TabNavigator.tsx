@@ -1,0 +1,63 @@
+import {
+  createNavigatorFactory,
+  TabRouter,
+  useNavigationBuilder,
+  type TabRouterOptions,
+} from '@react-navigation/native';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Column } from '@/components/Layout';
+import { MoreScreen } from '../Account/MoreScreen';
+import { FinanceScreen } from '../Finance/FinanceScreen';
+import { HomeScreen } from '../Home/HomeScreen';
+import { OrdersScreen } from '../Orders/OrdersScreen';
+import { ProductsScreen } from '../Products/ProductsScreen';
+import { BottomBar } from './BottomBar';
+import type { TabParams } from './routes';
+
+/** Mounts a tab when it is first opened, and then keeps it, with its filters and scroll position. */
+function TabScene({ isFocused, children }: PropsWithChildren<{ isFocused: boolean }>): ReactNode {
+  const [wasFocused, setWasFocused] = useState(isFocused);
+  if (isFocused && !wasFocused) setWasFocused(true);
+  if (!wasFocused) return null;
+  return <View style={[StyleSheet.absoluteFill, !isFocused && styles.hidden]}>{children}</View>;
+}
+
+function BottomTabs(props: PropsWithChildren<TabRouterOptions>): ReactNode {
+  const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(TabRouter, {
+    ...props,
+    children: props.children,
+    id: undefined,
+  });
+  return (
+    <NavigationContent>
+      <Column grow>
+        {state.routes.map((route, index) => (
+          <TabScene key={route.key} isFocused={index === state.index}>
+            {descriptors[route.key]?.render()}
+          </TabScene>
+        ))}
+      </Column>
+      <BottomBar
+        activeTab={state.routeNames[state.index] as keyof TabParams}
+        onSelect={(name) => navigation.navigate(name, undefined, { merge: true })}
+      />
+    </NavigationContent>
+  );
+}
+
+const Tabs = createNavigatorFactory(BottomTabs)();
+
+export function TabNavigator(): ReactNode {
+  return (
+    <Tabs.Navigator backBehavior="firstRoute">
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Products" component={ProductsScreen} />
+      <Tabs.Screen name="Orders" component={OrdersScreen} />
+      <Tabs.Screen name="Finance" component={FinanceScreen} />
+      <Tabs.Screen name="More" component={MoreScreen} />
+    </Tabs.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });
