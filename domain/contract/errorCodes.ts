@@ -67,6 +67,7 @@ export const ERRORS = {
   unclosed_quote: [422, 'A quoted CSV cell has no closing quote; limit is the number of its row'],
   empty_sheet: [422, 'The file has no heading row'],
   sheet_too_large: [422, `The workbook unpacks to more than ${LIMITS.importUnpackedBytes} bytes`],
+  export_too_large: [422, 'The data is too large for an XLSX workbook; export products as CSV'],
   too_many_rows: [422, `A sheet has at most ${LIMITS.importRows} rows below its headings`],
   too_many_columns: [422, `A sheet has at most ${LIMITS.importColumns} columns`],
   column_not_found: [422, 'The file has no column with this heading'],

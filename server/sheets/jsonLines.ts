@@ -1,9 +1,7 @@
 import type { Readable } from 'node:stream';
 
-export async function* formatJsonLines(
-  values: Iterable<unknown> | AsyncIterable<unknown>,
-): AsyncGenerator<string> {
-  for await (const value of values) yield `${JSON.stringify(value)}\n`;
+export function formatJsonLine(value: unknown): string {
+  return `${JSON.stringify(value)}\n`;
 }
 
 /** Unlike `node:readline`, this ends a line at `\n` alone, and drops the partial line of a killed writer. */

@@ -9,7 +9,6 @@ import { unescapeFormula } from '@midmak/domain/rules/imports/formulas';
 import {
   countFilledCells,
   findMode,
-  HEADING_SEARCH_ROWS,
   isFilled,
   MAX_SHEET_ROWS,
   type SheetRow,
@@ -20,7 +19,8 @@ import { findHeadingRow } from '@midmak/domain/rules/imports/table';
 const DELIMITERS = ['\t', ';', '|', '؛', ',', '،'];
 
 const SAMPLE_LENGTH = 16_384;
-const CHUNK_BYTES = 16_384;
+const SAMPLE_ROWS = 200;
+const CHUNK_BYTES = 2048;
 
 const PARSER_OPTIONS: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -36,7 +36,7 @@ const PARSER_OPTIONS: Options = {
 function chooseDelimiter(text: string, options: ImportOptions): string {
   const sample = text.slice(0, SAMPLE_LENGTH);
   const [best] = DELIMITERS.map((delimiter) => {
-    const sampleOptions = { delimiter, to: HEADING_SEARCH_ROWS, skip_records_with_error: true };
+    const sampleOptions = { delimiter, to: SAMPLE_ROWS, skip_records_with_error: true };
     const rows = parseSync(sample, { ...PARSER_OPTIONS, ...sampleOptions })
       .map((cells, index) => ({ number: index + 1, cells }))
       .filter((row) => countFilledCells(row) > 1);

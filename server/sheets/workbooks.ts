@@ -6,44 +6,35 @@ import { buffer, text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { fileURLToPath } from 'node:url';
 import pLimit from 'p-limit';
-import { createFieldError, createValidationError } from '@midmak/domain/contract/errors';
+import { createValidationError, type FieldError } from '@midmak/domain/contract/errors';
 import { LIMITS } from '@midmak/domain/contract/limits';
 import type { Sheet } from '@midmak/domain/rules/imports/sheet';
-import { formatJsonLines, parseJsonLines } from './jsonLines';
+import { formatJsonLine, parseJsonLines } from './jsonLines';
 import type { ReadMessage, RowBatches, SheetLayout, WorkerCommand } from './protocol';
 
-const WORKER_HEAP_MEGABYTES = 256;
+const WORKER_HEAP_MEGABYTES: Record<WorkerCommand, number> = { read: 160, write: 256 };
 const WORKER_TIMEOUT_MS = 60_000;
 
 /** `worker.js` beside the bundle, or `worker.ts` beside this source file. */
 const WORKER_PATH = fileURLToPath(new URL(`worker${extname(import.meta.url)}`, import.meta.url));
-const NODE_ARGUMENTS = [
-  `--max-old-space-size=${WORKER_HEAP_MEGABYTES}`,
-  ...(WORKER_PATH.endsWith('.ts') ? ['--import', 'tsx'] : []),
-];
+const LOADER_ARGUMENTS = WORKER_PATH.endsWith('.ts') ? ['--import', 'tsx'] : [];
 
 const limitWorkers = pLimit(1);
 
-class WorkerError extends Error {
-  /** The worker ran out of memory or time. */
-  readonly isExhausted: boolean;
+/** The answer for a worker that ran out of memory or time. */
+const EXHAUSTION_ERRORS: Record<WorkerCommand, FieldError> = {
+  read: { path: 'file', code: 'sheet_too_large', limit: LIMITS.importUnpackedBytes },
+  write: { path: 'format', code: 'export_too_large' },
+};
 
-  constructor(exitCode: number | null, signal: string | null, stderr: string) {
-    super(`The workbook worker ended with ${signal ?? `exit code ${exitCode}`}: ${stderr}`);
-    this.isExhausted = signal !== null;
-  }
-}
-
-/**
- * The workbook libraries are synchronous and hold a whole workbook in memory. In a child process they
- * block no request, cannot exhaust the server's heap, and leave nothing behind.
- */
+/** In a child process, a workbook blocks no request, cannot exhaust the server's heap, and leaves nothing behind. */
 async function runWorker<Output>(
   command: WorkerCommand,
   input: Iterable<Buffer> | AsyncIterable<string>,
   readOutput: (stdout: Readable) => Promise<Output>,
 ): Promise<Output> {
-  const worker = spawn(process.execPath, [...NODE_ARGUMENTS, WORKER_PATH, command], {
+  const heapArgument = `--max-old-space-size=${WORKER_HEAP_MEGABYTES[command]}`;
+  const worker = spawn(process.execPath, [heapArgument, ...LOADER_ARGUMENTS, WORKER_PATH, command], {
     cwd: dirname(WORKER_PATH),
     env: {},
     timeout: WORKER_TIMEOUT_MS,
@@ -54,7 +45,9 @@ async function runWorker<Output>(
     Promise.allSettled([pipeline(input, worker.stdin)]),
     once(worker, 'close'),
   ]);
-  if (worker.exitCode !== 0) throw new WorkerError(worker.exitCode, worker.signalCode, stderr);
+  if (worker.signalCode) throw createValidationError([EXHAUSTION_ERRORS[command]]);
+  if (worker.exitCode !== 0)
+    throw new Error(`The workbook worker exited with code ${worker.exitCode}: ${stderr}`);
   if (inputResult.status === 'rejected') throw inputResult.reason;
   return output;
 }
@@ -66,13 +59,7 @@ async function readMessages(stdout: Readable): Promise<ReadMessage[]> {
 }
 
 export async function readWorkbook(content: Buffer): Promise<Sheet[]> {
-  const messages = await limitWorkers(() => runWorker('read', [content], readMessages)).catch(
-    (error: unknown) => {
-      const isExhausted = error instanceof WorkerError && error.isExhausted;
-      throw isExhausted ? createFieldError('file', 'sheet_too_large', LIMITS.importUnpackedBytes) : error;
-    },
-  );
-
+  const messages = await limitWorkers(() => runWorker('read', [content], readMessages));
   const sheets: Sheet[] = [];
   for (const message of messages) {
     if ('refusal' in message) throw createValidationError(message.refusal);
@@ -84,8 +71,8 @@ export async function readWorkbook(content: Buffer): Promise<Sheet[]> {
 
 export function writeWorkbook(layout: SheetLayout, batches: RowBatches): Promise<Buffer> {
   async function* generateLines(): AsyncGenerator<string> {
-    yield* formatJsonLines([layout]);
-    yield* formatJsonLines(batches);
+    yield formatJsonLine(layout);
+    for await (const rows of batches) yield formatJsonLine(rows);
   }
   return limitWorkers(() => runWorker('write', generateLines(), buffer));
 }

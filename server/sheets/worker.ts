@@ -1,9 +1,21 @@
-import type { WorkerCommand } from './protocol';
+import { buffer } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+import { formatJsonLine, parseJsonLines } from './jsonLines';
+import type { RowBatches, SheetLayout, WorkerCommand } from './protocol';
 
-/** Each command loads only its own library. */
+/** Each command loads only its own libraries. */
 const COMMANDS: Record<WorkerCommand, () => Promise<void>> = {
-  read: async () => (await import('./commands/read')).runReadCommand(),
-  write: async () => (await import('./commands/write')).runWriteCommand(),
+  async read() {
+    const { readXlsx } = await import('./xlsx/readXlsx');
+    await readXlsx(await buffer(process.stdin), (message) => process.stdout.write(formatJsonLine(message)));
+  },
+
+  async write() {
+    const { writeXlsx } = await import('./xlsx/writeXlsx');
+    const messages = parseJsonLines(process.stdin);
+    const layout = (await messages.next()).value as SheetLayout;
+    await pipeline(await writeXlsx(layout, messages as RowBatches), process.stdout);
+  },
 };
 
 await COMMANDS[process.argv[2] as WorkerCommand]();

@@ -32,9 +32,8 @@ function isRoundedTo(value: number, decimalCount: number): boolean {
 
 /** A date is text that the spreadsheet program converted, such as the SKU `12-5`; the original is lost. */
 export function parseTextCell(cell: Cell): ParseResult<string> {
-  return typeof cell === 'object'
-    ? { ok: false, code: 'converted_cell' }
-    : { ok: true, value: getCellText(cell) };
+  if (typeof cell !== 'object') return { ok: true, value: getCellText(cell) };
+  return { ok: false, code: cell.kind === 'date' ? 'converted_cell' : 'invalid' };
 }
 
 export function parseAmountCell(cell: Cell, format: CellFormat): ParseResult<string> {

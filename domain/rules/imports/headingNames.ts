@@ -56,6 +56,7 @@ export const HEADING_NAMES: Record<ImportField, Names> = {
   },
 };
 
+const MAX_KNOWN_HEADING_LENGTH = 80;
 const FIELDS_BY_NAME = indexNames(HEADING_NAMES);
 
 /** The folded heading, without a currency: `السعر (ر.س)` is `السعر`. */
@@ -70,6 +71,7 @@ export function listPartialKeys(heading: string): string[] {
 }
 
 export function findHeadingField(heading: string): ImportField | undefined {
+  if (heading.normalize('NFKD').length > MAX_KNOWN_HEADING_LENGTH) return undefined;
   const keys = [getHeadingKey(heading), ...listPartialKeys(heading)];
   return keys.map((key) => FIELDS_BY_NAME.get(key)).find((field) => field !== undefined);
 }

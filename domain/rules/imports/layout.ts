@@ -15,6 +15,7 @@ export interface Layout extends ImportSettings {
   warehouseColumns: Map<string, MatchedColumn>;
   /** `warehouseColumns`, and the `quantity` column under the chosen warehouse if that has none of its own. */
   quantityColumns: Map<string, MatchedColumn>;
+  isCsv: boolean;
   headingCellCount: number;
   usualCellCount: number;
 }
@@ -46,14 +47,17 @@ export function buildLayout(table: Table, settings: ImportSettings): Layout {
     fieldColumns,
     warehouseColumns,
     quantityColumns,
+    isCsv: table.sheetName === null,
     headingCellCount: table.headingRow.cells.length,
     usualCellCount: findMode(table.rows.map((row) => row.cells.length)).value,
   };
 }
 
 /** An unquoted separator in a CSV row, as in `1,250`, shifts the later values into the wrong columns. */
-export function hasExtraCells({ cells }: SheetRow, { headingCellCount, usualCellCount }: Layout): boolean {
-  return (
-    cells.length > Math.max(headingCellCount, usualCellCount) || cells.slice(headingCellCount).some(isFilled)
-  );
+export function hasExtraCells(
+  { cells }: SheetRow,
+  { isCsv, headingCellCount, usualCellCount }: Layout,
+): boolean {
+  if (!isCsv || cells.length <= headingCellCount) return false;
+  return cells.length > usualCellCount || cells.slice(headingCellCount).some(isFilled);
 }

@@ -1,8 +1,8 @@
 import { LIMITS } from '../../contract/limits';
 import { isBlank } from '../text';
 
-/** An empty cell is the empty string. Only a workbook has numbers and dates. */
-export type Cell = string | number | { date: string };
+/** An empty cell is the empty string. Only a workbook has numbers, dates, and errors such as `#N/A`. */
+export type Cell = string | number | { kind: 'date' | 'error'; text: string };
 
 export interface SheetRow {
   /** The row number that a spreadsheet program shows, from 1. */
@@ -17,11 +17,8 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
-/** The number of filled rows, from the top, that are searched for the headings. */
-export const HEADING_SEARCH_ROWS = 100;
-
-/** The bound at which a reader stops. It leaves room for a section or empty row beside each product. */
-export const MAX_SHEET_ROWS = 2 * LIMITS.importRows + HEADING_SEARCH_ROWS;
+/** The bound at which a reader stops. It leaves room for a title, and a section or empty row per product. */
+export const MAX_SHEET_ROWS = 2 * LIMITS.importRows + 100;
 
 /** A spreadsheet program keeps this many significant digits; the rest is float noise. */
 const SIGNIFICANT_DIGITS = 15;
@@ -36,7 +33,7 @@ export function countFilledCells(row: SheetRow): number {
 
 export function getCellText(cell: Cell = ''): string {
   if (typeof cell === 'string') return cell.trim();
-  if (typeof cell === 'object') return cell.date;
+  if (typeof cell === 'object') return cell.text;
   return String(Number.isInteger(cell) ? cell : Number(cell.toPrecision(SIGNIFICANT_DIGITS)));
 }
 

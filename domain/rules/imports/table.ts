@@ -6,7 +6,6 @@ import {
   countFilledCells,
   findMode,
   getCellText,
-  HEADING_SEARCH_ROWS,
   isFilled,
   type Cell,
   type Sheet,
@@ -15,6 +14,10 @@ import {
 
 /** Holds an exported quantity heading with the longest warehouse name. */
 const MAX_HEADING_LENGTH = 300;
+
+/** Bounds on the search for headings, which folds the text of each cell. */
+const MAX_SEARCHED_CELLS = 1000;
+const MAX_SEARCHED_SHEETS = 10;
 
 /** One known name may be a title or a value, such as `منتج`. */
 const MIN_KNOWN_HEADINGS = 2;
@@ -46,12 +49,23 @@ function countKnownHeadings(row: SheetRow, options: ImportOptions): number {
   return new Set(matches.filter((match) => match !== undefined)).size;
 }
 
+function listCandidateRows(rows: readonly SheetRow[]): SheetRow[] {
+  const candidates: SheetRow[] = [];
+  let cellCount = 0;
+  for (const row of rows) {
+    cellCount += countFilledCells(row);
+    if (cellCount > MAX_SEARCHED_CELLS) break;
+    if (countFilledCells(row) > 1) candidates.push(row);
+  }
+  return candidates;
+}
+
 /** The first row with the most known headings, or else the first row that is as full as most rows. */
 export function findHeadingRow(
   rows: readonly SheetRow[],
   options: ImportOptions,
 ): { row: SheetRow | undefined; knownCount: number } {
-  const candidates = rows.slice(0, HEADING_SEARCH_ROWS).filter((row) => countFilledCells(row) > 1);
+  const candidates = listCandidateRows(rows);
   const knownCounts = candidates.map((row) => countKnownHeadings(row, options));
   const knownCount = Math.max(...knownCounts);
   if (knownCount >= MIN_KNOWN_HEADINGS)
@@ -67,15 +81,18 @@ function chooseSheet(sheets: readonly Sheet[], options: ImportOptions): Sheet | 
     if (!sheet) throw createFieldError('options.sheetName', 'invalid');
     return sheet;
   }
-  const candidates = sheets.map((sheet) => ({ sheet, ...findHeadingRow(sheet.rows, options) }));
+  const candidates = sheets
+    .slice(0, MAX_SEARCHED_SHEETS)
+    .map((sheet) => ({ sheet, ...findHeadingRow(sheet.rows, options) }));
   return (candidates.find(({ knownCount }) => knownCount > 0) ?? candidates.find(({ row }) => row))?.sheet;
 }
 
 /** A blank or repeated heading gets its column number, so that every column with data can be chosen. */
 function listColumns(headingRow: SheetRow, rows: readonly SheetRow[]): Column[] {
   const columns: Column[] = [];
-  for (const [index, cell] of headingRow.cells.entries()) {
-    let heading = getHeadingText(cell);
+  const columnCount = rows.reduce((count, row) => Math.max(count, row.cells.length), headingRow.cells.length);
+  for (let index = 0; index < columnCount; index += 1) {
+    let heading = getHeadingText(headingRow.cells[index]);
     if (heading === '' && !rows.some((row) => isFilled(row.cells[index]))) continue;
     while (heading === '' || columns.some((column) => column.heading === heading)) {
       heading = `${heading} #${index + 1}`.trim();

@@ -1,7 +1,6 @@
-import { pipeline } from 'node:stream/promises';
+import type { Readable } from 'node:stream';
 import writeXlsxFile, { type Cell, type Row } from 'write-excel-file/node';
-import { parseJsonLines } from '../jsonLines';
-import type { OutputCell, SheetLayout } from '../protocol';
+import type { OutputCell, RowBatches, SheetLayout } from '../protocol';
 
 /** The format `@` keeps `0017` as text when the seller edits the cell. */
 function convertCell(cell: OutputCell): Cell {
@@ -11,25 +10,21 @@ function convertCell(cell: OutputCell): Cell {
     case 'label':
       return { type: String, value: cell.value, fontWeight: 'bold' };
     case 'amount':
-      // An amount has at most 14 digits, which a double holds exactly enough to print them again.
+      // An amount has at most 14 digits, and a double preserves 15.
       return { type: Number, value: Number(cell.value), format: '#,##0.00' };
     case 'time':
       return { type: Date, value: new Date(cell.value), format: 'yyyy-mm-dd hh:mm' };
   }
 }
 
-export async function runWriteCommand(): Promise<void> {
-  const messages = parseJsonLines(process.stdin);
-  const layout = (await messages.next()).value as SheetLayout;
+export async function writeXlsx(layout: SheetLayout, batches: RowBatches): Promise<Readable> {
   const rows: Row[] = [];
-  for await (const batch of messages) {
-    for (const cells of batch as OutputCell[][]) rows.push(cells.map(convertCell));
-  }
+  for await (const batch of batches) rows.push(...batch.map((cells) => cells.map(convertCell)));
   const workbook = writeXlsxFile(rows, {
     sheet: layout.name,
     rightToLeft: layout.isRightToLeft,
     columns: layout.columnWidths.map((width) => ({ width })),
     stickyRowsCount: layout.frozenRowCount,
   });
-  await pipeline(await workbook.toStream(), process.stdout);
+  return workbook.toStream();
 }
