@@ -1,0 +1,30 @@
+import { execSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const MOBILE_DIRECTORY = fileURLToPath(new URL('../../mobile', import.meta.url));
+
+export const WEB_APP_DIRECTORY = join(MOBILE_DIRECTORY, 'dist');
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+function findChromium() {
+  const directories = (process.env.PATH ?? '').split(delimiter);
+  const candidates = BROWSER_NAMES.flatMap((name) => directories.map((directory) => join(directory, name)));
+  const path = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
+  if (!path) throw new Error(`None of ${BROWSER_NAMES.join(', ')} is on PATH; set CHROMIUM_PATH`);
+  return path;
+}
+
+export function getLaunchOptions() {
+  return { executablePath: findChromium(), args: ['--use-fake-device-for-media-stream', '--disable-gpu'] };
+}
+
+/** Exports the release browser app to WEB_APP_DIRECTORY. */
+export function buildWebApp() {
+  execSync('npm run build', {
+    cwd: MOBILE_DIRECTORY,
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+}
