@@ -13,6 +13,7 @@ import { useProductCount } from '@/hooks/queries/products';
 import type { TabProps } from '../navigation/routes';
 import { FirstSteps } from './components/FirstSteps';
 import { Overview } from './components/Overview';
+import { WaitingOrders } from './components/WaitingOrders';
 
 export function HomeScreen({ navigation: { navigate } }: TabProps<'Home'>): ReactNode {
   const { t } = useTranslation();
@@ -54,6 +55,7 @@ export function HomeScreen({ navigation: { navigate } }: TabProps<'Home'>): Reac
             },
           ]}
         />
+        <WaitingOrders />
       </ScrollBody>
     </Screen>
   );

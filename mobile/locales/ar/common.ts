@@ -91,6 +91,7 @@ export const common = {
     openTickets: 'تذاكر مفتوحة',
     unreadReviews: 'تقييمات جديدة',
     importSheet: 'استيراد ملف',
+    waitingOrders: 'بانتظار قبولك',
     firstStepsTitle: 'لنجهّز متجرك',
     firstWarehouseHint: 'البداية بالمستودع الذي فيه بضاعتك، ثم أول منتج.',
     firstProductHint: 'مستودعك جاهز. بقيت إضافة منتج، أو استيراد قائمتك كاملة من ملف إكسل.',

@@ -87,6 +87,7 @@ export const common = {
     openTickets: 'Open tickets',
     unreadReviews: 'Unread reviews',
     importSheet: 'Import a sheet',
+    waitingOrders: 'Waiting for you',
     firstStepsTitle: 'Get your store ready',
     firstWarehouseHint: 'Start with the warehouse that holds your goods, then add your first product.',
     firstProductHint: 'Your warehouse is ready. Add a product, or import your whole list from a sheet.',

@@ -102,6 +102,7 @@ export const errors = {
   sheet_too_large: 'The workbook holds more than 100 MB of data. Split it into smaller files.',
   too_many_rows: 'The file has more than 20,000 rows. Split it into smaller files.',
   too_many_columns: 'The file has more than 200 columns.',
+  export_too_large: 'The products are too much for an Excel file. Choose CSV.',
   column_not_found: 'The file has no such column.',
   unknown_unit: 'Unknown unit. Use bag, ton, m², m³, piece or meter.',
   other_currency: 'This is not the store’s currency.',

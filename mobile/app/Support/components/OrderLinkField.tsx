@@ -6,13 +6,12 @@ import { SearchField } from '@/components/form/SearchField';
 import { IconDisc } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
-import { MenuRow } from '@/components/MenuRow';
+import { OrderMenuRow } from '@/components/OrderMenuRow';
 import { Sheet } from '@/components/overlays/Sheet';
 import { NoResults } from '@/components/states/EmptyState';
 import { Placeholder } from '@/components/states/Placeholder';
 import { useOrder, useOrders } from '@/hooks/queries/orders';
-import { useFormatter } from '@/hooks/useFormatter';
-import { formatOrderNumber, isolateText } from '@/services/format';
+import { formatOrderNumber } from '@/services/format';
 
 function OrderSearchSheet({
   onSelect,
@@ -22,7 +21,6 @@ function OrderSearchSheet({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatter();
   const [query, setQuery] = useState('');
   const orders = useOrders({ q: query || undefined });
 
@@ -33,13 +31,7 @@ function OrderSearchSheet({
       {orders.data?.length === 0 && <NoResults />}
       <Column>
         {orders.data?.map((order) => (
-          <MenuRow
-            key={order.id}
-            icon="receipt-outline"
-            title={t('orders.titleWithNumber', { number: formatOrderNumber(order.number) })}
-            detail={`${isolateText(order.buyerName)} · ${formatMoney(order.total)}`}
-            onPress={() => onSelect(order.id)}
-          />
+          <OrderMenuRow key={order.id} order={order} onPress={() => onSelect(order.id)} />
         ))}
       </Column>
     </Sheet>

@@ -1,0 +1,19 @@
+import type { Order } from '@midmak/domain/contract/orders';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '@/hooks/useFormatter';
+import { formatOrderNumber, isolateText } from '@/services/format';
+import { MenuRow } from './MenuRow';
+
+export function OrderMenuRow({ order, onPress }: { order: Order; onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  return (
+    <MenuRow
+      icon="receipt-outline"
+      title={t('orders.titleWithNumber', { number: formatOrderNumber(order.number) })}
+      detail={`${isolateText(order.buyerName)} · ${formatMoney(order.total)}`}
+      onPress={onPress}
+    />
+  );
+}
