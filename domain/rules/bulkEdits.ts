@@ -125,6 +125,11 @@ export function createBulkEditRecord(id: string, status: BulkEdit['status']): Bu
   return { id, status, counts, hasLargeChange: false, clearedCompareAtCount: 0, rows: [], skipped: [] };
 }
 
+/** Apply plans the changed products again, and keeps the preview's outcome for the others. */
+export function createAppliedRecord({ id, counts, skipped }: BulkEdit): BulkEdit {
+  return { ...createBulkEditRecord(id, 'applied'), counts: { ...counts, changed: 0 }, skipped: [...skipped] };
+}
+
 /** Plans the edit of one product, and adds the outcome to `record`. Returns undefined if nothing is written. */
 export function addToBulkEdit(
   record: BulkEdit,

@@ -46,11 +46,17 @@ function chooseDelimiter(text: string, options: ImportOptions): string {
   return best?.frequency ? best.delimiter : ',';
 }
 
-/** A spreadsheet program saves every formatted row and column, of which there may be a million. */
-function trimEmptyCells(text: string, delimiter: string): string {
-  let end = text.length;
-  while (end > 0 && ` \r\n${delimiter}`.includes(text.charAt(end - 1))) end -= 1;
-  return text.slice(0, end);
+/** The length of `text` without its trailing empty cells. */
+function getFilledLength(text: string, delimiter: string): number {
+  let length = text.length;
+  while (length > 0 && ` \r\n${delimiter}`.includes(text.charAt(length - 1))) length -= 1;
+  return length;
+}
+
+/** A spreadsheet program saves every formatted row, of which there may be a million. */
+function trimEmptyRows(text: string, delimiter: string): string {
+  const lineEnd = text.indexOf('\n', getFilledLength(text, delimiter));
+  return lineEnd === -1 ? text : text.slice(0, lineEnd);
 }
 
 /** Other requests are served between the chunks. */
@@ -70,7 +76,7 @@ export async function readCsv(text: string, options: ImportOptions): Promise<She
   function addRecord(record: string[]): null {
     rowCount += 1;
     if (rowCount > MAX_SHEET_ROWS) throw createFieldError('file', 'too_many_rows', LIMITS.importRows);
-    if (trimEmptyCells(record[LIMITS.importColumns] ?? '', delimiter) !== '') {
+    if (getFilledLength(record[LIMITS.importColumns] ?? '', delimiter) > 0) {
       throw createFieldError('file', 'too_many_columns', LIMITS.importColumns);
     }
     const cells = record.slice(0, LIMITS.importColumns).map(unescapeFormula);
@@ -80,7 +86,7 @@ export async function readCsv(text: string, options: ImportOptions): Promise<She
 
   try {
     const parser = parse({ ...PARSER_OPTIONS, delimiter, on_record: addRecord });
-    await pipeline(splitText(trimEmptyCells(text, delimiter)), parser.resume());
+    await pipeline(splitText(trimEmptyRows(text, delimiter)), parser.resume());
   } catch (error) {
     // With the relaxed options, this is the parser's only error.
     throw error instanceof CsvError ? createFieldError('file', 'unclosed_quote', rowCount + 1) : error;

@@ -36,6 +36,15 @@ export function parseTextCell(cell: Cell): ParseResult<string> {
   return { ok: false, code: cell.kind === 'date' ? 'converted_cell' : 'invalid' };
 }
 
+/** A name is one line, however its cell is wrapped or padded. */
+export function collapseSpaces(name: string): string {
+  return name.replace(/\s+/g, ' ');
+}
+
+export function parseNameCell(cell: Cell): ParseResult<string> {
+  return parseTextCell(typeof cell === 'string' ? collapseSpaces(cell) : cell);
+}
+
 export function parseAmountCell(cell: Cell, format: CellFormat): ParseResult<string> {
   if (typeof cell === 'number') {
     return isRoundedTo(cell, 2)

@@ -1,10 +1,12 @@
 import { ApiError, type FieldError } from '../../contract/errors';
+import { nameField } from '../../contract/fields';
 import { IMPORT_FIELDS, type ImportField } from '../../contract/imports';
 import type { ProductCreation, ProductState, ProductUpdate } from '../../contract/products';
 import type { ProductChange } from '../products';
 import { createFieldUpdate } from '../productUpdates';
 import { planProductCreation, planProductUpdate } from '../productWrites';
 import { findStockLine, type WarehouseState } from '../stockLines';
+import { collapseSpaces } from './cells';
 import type { Layout } from './layout';
 import type { RowReader } from './rowReader';
 
@@ -34,7 +36,12 @@ export function readCreation(
   identity: { id: string; sku: string },
 ): ProductWrite | undefined {
   const { nameEn = null, compareAtPrice = null, description = '', ...fields } = reader.readFields();
-  const { nameAr = nameEn, price, unit = options.defaultUnit, category = options.defaultCategory } = fields;
+  const {
+    nameAr = nameField.safeParse(nameEn).data,
+    price,
+    unit = options.defaultUnit,
+    category = options.defaultCategory,
+  } = fields;
   const stockLines = reader.readQuantities();
   const { warehouseId } = options;
   if (warehouseId && !stockLines.some((line) => line.warehouseId === warehouseId)) {
@@ -55,17 +62,18 @@ export function readCreation(
   };
 }
 
-function isSameText(cellText: string, savedText: string): boolean {
-  const [first, second] = [cellText, savedText].map((text) =>
-    text.replace(CHARACTERS_LOST_IN_SHEETS, '').trim(),
-  );
+/** Whether a cell differs from the saved text only by what an export and import lose. */
+function isSameText(field: ImportField, cellText: string, savedText: string): boolean {
+  const [first, second] = [cellText, savedText]
+    .map((text) => text.replace(CHARACTERS_LOST_IN_SHEETS, '').trim())
+    .map((text) => (field === 'description' ? text : collapseSpaces(text)));
   return first === second;
 }
 
 export function readUpdate(reader: RowReader, { options }: Layout, product: ProductState): ProductWrite {
   const fields = reader.readFields();
   for (const name of ['nameAr', 'nameEn', 'description'] as const) {
-    if (isSameText(fields[name] ?? '', product[name] ?? '')) fields[name] = undefined;
+    if (isSameText(name, fields[name] ?? '', product[name] ?? '')) fields[name] = undefined;
   }
   const stockLines = (options.setStock ? reader.readQuantities() : [])
     .map((line) => ({

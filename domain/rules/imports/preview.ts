@@ -33,10 +33,21 @@ export function listSkus(rows: readonly SheetRow[], layout: Layout): string[] {
   return rows.flatMap((row) => createRowReader(row, layout).readSku() ?? []);
 }
 
-function summarizeMatch(layout: Layout, { problems }: RowTotals): MatchSummary {
+function listMissingFields({ fieldColumns, options }: Layout, { problems }: RowTotals): ImportField[] {
+  const requiredFields: ImportField[] = [
+    'sku',
+    'nameAr',
+    'price',
+    ...(options.defaultUnit ? [] : ['unit' as const]),
+  ];
+  const missingFields = requiredFields.filter((field) => !fieldColumns.has(field));
+  // Until the rows have SKUs, any of them may be new.
+  if (missingFields.includes('sku')) return missingFields;
+  return missingFields.filter((field) => problems.some((problem) => problem.path === field));
+}
+
+function summarizeMatch(layout: Layout, totals: RowTotals): MatchSummary {
   const { fieldColumns, warehouseColumns, quantityColumns, warehouses } = layout;
-  const isRequired = (field: ImportField): boolean =>
-    field === 'sku' || problems.some(({ path, code }) => path === field && code === 'required');
   const quantityColumn = fieldColumns.get('quantity');
   return {
     columns: Object.fromEntries(
@@ -45,7 +56,7 @@ function summarizeMatch(layout: Layout, { problems }: RowTotals): MatchSummary {
     warehouseColumns: Object.fromEntries(
       warehouses.map(({ id }) => [id, warehouseColumns.get(id)?.heading ?? null]),
     ),
-    missingFields: IMPORT_FIELDS.filter((field) => !fieldColumns.has(field) && isRequired(field)),
+    missingFields: listMissingFields(layout, totals),
     quantitiesLeftOut:
       quantityColumn !== undefined && ![...quantityColumns.values()].includes(quantityColumn),
   };

@@ -8,6 +8,7 @@ import type { ParseResult } from '../numbers';
 import {
   parseAmountCell,
   parseCategoryCell,
+  parseNameCell,
   parseOptionalAmountCell,
   parseQuantityCell,
   parseTextCell,
@@ -80,8 +81,8 @@ export function createRowReader(row: SheetRow, layout: Layout): RowReader {
     addProblem,
     readSku: () => readValue('sku', parseTextCell, schemas.sku),
     readFields: () => ({
-      nameAr: readValue('nameAr', parseTextCell, schemas.nameAr),
-      nameEn: readValue('nameEn', parseTextCell, schemas.nameEn),
+      nameAr: readValue('nameAr', parseNameCell, schemas.nameAr),
+      nameEn: readValue('nameEn', parseNameCell, schemas.nameEn),
       ...resolvePrices(
         readValue('price', parseAmountCell, schemas.price),
         readValue('salePrice', parseOptionalAmountCell, schemas.price),

@@ -2,6 +2,7 @@ import { createFieldError } from '../../contract/errors';
 import type { ImportOptions } from '../../contract/imports';
 import { LIMITS } from '../../contract/limits';
 import { findHeadingField } from './headingNames';
+import { foldName } from './names';
 import {
   countFilledCells,
   findMode,
@@ -22,6 +23,8 @@ const MAX_SEARCHED_SHEETS = 10;
 /** One known name may be a title or a value, such as `منتج`. */
 const MIN_KNOWN_HEADINGS = 2;
 
+const TOTAL_KEYS = ['الإجمالي', 'المجموع', 'total', 'grand total'].map(foldName);
+
 export interface Column {
   index: number;
   /** Unique within the table. */
@@ -32,7 +35,7 @@ export interface Table {
   sheetName: string | null;
   headingRow: SheetRow;
   columns: Column[];
-  /** The rows below the headings, without section rows and repeated headings. */
+  /** The rows below the headings, without section rows, repeated headings and a closing total. */
   rows: SheetRow[];
 }
 
@@ -110,6 +113,11 @@ function isProductRow(row: SheetRow, headingRow: SheetRow): boolean {
   );
 }
 
+function isTotalRow(row: SheetRow | undefined): boolean {
+  const [label = '', ...values] = row?.cells.filter(isFilled).map(getHeadingText) ?? [];
+  return TOTAL_KEYS.includes(foldName(label)) && !values.some((value) => /\p{L}/u.test(value));
+}
+
 /** Finds the products in the chosen sheet, or else in the first one with known headings. */
 export function findTable(sheets: readonly Sheet[], options: ImportOptions): Table {
   const sheet = chooseSheet(sheets, options);
@@ -117,6 +125,7 @@ export function findTable(sheets: readonly Sheet[], options: ImportOptions): Tab
   if (!headingRow) throw createFieldError('file', 'empty_sheet');
 
   const rows = sheet.rows.filter((row) => isProductRow(row, headingRow));
+  if (isTotalRow(rows.at(-1))) rows.pop();
   if (rows.length > LIMITS.importRows) throw createFieldError('file', 'too_many_rows', LIMITS.importRows);
   return { sheetName: sheet.name, headingRow, columns: listColumns(headingRow, rows), rows };
 }

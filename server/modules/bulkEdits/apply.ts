@@ -2,6 +2,7 @@ import type { BulkEdit } from '@midmak/domain/contract/bulkEdits';
 import { ApiError, requireRecord } from '@midmak/domain/contract/errors';
 import {
   addToBulkEdit,
+  createAppliedRecord,
   createBulkEditRecord,
   invertProductEdit,
   type ProductEdit,
@@ -59,7 +60,7 @@ export async function applyBulkEdit(transaction: StoreTransaction, id: string): 
   if (record.status !== 'previewed') return;
   if (action.kind === 'add_photo')
     await claimUploads(transaction, [action.photoId], 'product', 'action.photoId');
-  await saveStoredEdits(transaction, createBulkEditRecord(id, 'applied'));
+  await saveStoredEdits(transaction, createAppliedRecord(record));
 }
 
 /** Does nothing for a bulk edit that is already undone. */
