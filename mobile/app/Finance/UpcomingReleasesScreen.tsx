@@ -23,6 +23,7 @@ export function UpcomingReleasesScreen(): ReactNode {
       <ScrollBody gap={12} onRefresh={releases.refresh}>
         <AmountCard
           isMain
+          testID="upcoming-total"
           icon="calendar"
           tone="amber"
           label={t('finance.upcomingTotal', { days: HOLD_DAYS })}

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
@@ -22,7 +22,7 @@ function EditProductForm({
   warehouses: Warehouse[];
 }): ReactNode {
   const { t } = useTranslation();
-  const { navigate, goBack } = useNavigation();
+  const { navigate, goBack, dispatch } = useNavigation();
   const productId = product.id;
   const form = useEditForm(product, warehouses);
   const { changeStatus, deleteProduct } = useProductActions(product, () => {
@@ -59,7 +59,7 @@ function EditProductForm({
           {
             icon: 'copy',
             label: t('products.duplicate'),
-            onPress: () => navigate('NewProduct', { copyOf: productId }),
+            onPress: () => dispatch(StackActions.replace('NewProduct', { copyOf: productId })),
           },
           ...visibilityShortcuts[product.status],
         ]}

@@ -38,7 +38,9 @@ export function ImportExportScreen({ navigation }: ScreenProps<'ImportExport'>):
         {state.step === 'file' && (
           <FileStep
             rejection={state.rejection}
-            onReadAs={(document, encoding) => flow.readFile.run(document, { encoding }, 'columns')}
+            onReadAs={({ document, options }, encoding) =>
+              flow.readFile.run(document, { ...options, encoding }, 'columns')
+            }
           />
         )}
         {state.step === 'columns' && <ColumnsStep sheet={state.sheet} flow={flow} />}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useRuntime } from '@/context/RuntimeContext';
 import { useSession } from '@/context/SessionContext';
 import { useCatalogueWrite } from '@/hooks/queries/products';
+import { useWarehouses } from '@/hooks/queries/warehouses';
 import { useAction, type Action } from '@/hooks/useAction';
 import { isRejection } from '@/services/api/errors';
 import { pickDocument, type PickedDocument } from '@/services/device/media';
@@ -19,8 +20,14 @@ export interface ParsedSheet {
   isStale: boolean;
 }
 
+export interface RejectedSheet {
+  document: PickedDocument;
+  options: ImportOptions;
+  error: unknown;
+}
+
 export type ImportState =
-  | { step: 'file'; rejection?: { document: PickedDocument; error: unknown } }
+  | { step: 'file'; rejection?: RejectedSheet }
   | { step: 'columns' | 'preview'; sheet: ParsedSheet }
   | { step: 'done'; result: ImportResult };
 
@@ -38,6 +45,7 @@ export function useImportFlow(): ImportFlow {
   const { api } = useSession();
   const { fileStore } = useRuntime().services;
   const applyImport = useCatalogueWrite('applyImport');
+  const activeWarehouses = useWarehouses().data?.filter((warehouse) => warehouse.active) ?? [];
   const [state, setState] = useState<ImportState>({ step: 'file' });
   const [uploadProgress, setUploadProgress] = useState<number | null>(null);
 
@@ -56,7 +64,7 @@ export function useImportFlow(): ImportFlow {
         setState({ step, sheet: { document, preview, options, isStale: false } });
       } catch (error) {
         if (!isRejection(error) || step === 'preview') throw error;
-        setState({ step: 'file', rejection: { document, error } });
+        setState({ step: 'file', rejection: { document, options, error } });
       } finally {
         setUploadProgress(null);
       }
@@ -66,7 +74,8 @@ export function useImportFlow(): ImportFlow {
   const pickFile = useAction(async () => {
     // Phones report many different types for a CSV file, so the server judges it by its content.
     const document = await pickDocument('*/*');
-    if (document) await readFile.run(document, {}, 'columns');
+    const warehouseId = activeWarehouses.length === 1 ? activeWarehouses[0]?.id : undefined;
+    if (document) await readFile.run(document, { warehouseId }, 'columns');
   });
 
   const apply = useAction(async (id: string) =>

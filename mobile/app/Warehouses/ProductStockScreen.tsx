@@ -38,7 +38,7 @@ function WarehouseCard({ product, warehouse, warehouses }: WarehouseCardProps): 
   const sheetProps = { product, warehouse, onClose: () => setOpenSheet(null) };
 
   return (
-    <Card gap={12}>
+    <Card gap={12} testID="warehouse-stock">
       <Row wrap gap={4}>
         <AppText grow variant="subtitle" direction="auto">
           {warehouse.name}

@@ -23,7 +23,10 @@ function MovementRow({ movement, subject }: { movement: StockMovement; subject: 
   const tone = quantityAfter > quantityBefore ? 'green' : 'red';
 
   return (
-    <Card onPress={orderId ? () => navigation.navigate('OrderDetail', { orderId }) : undefined}>
+    <Card
+      testID="movement-row"
+      onPress={orderId ? () => navigation.navigate('OrderDetail', { orderId }) : undefined}
+    >
       <Row gap={12}>
         <IconDisc name={tone === 'green' ? 'arrow-down' : 'arrow-up'} tone={tone} />
         <Column grow>

@@ -99,11 +99,15 @@ export function FormPicker<Values extends FieldValues, Output>({
   name,
   ...props
 }: Binding<Values, Output> & Omit<PickerFieldProps<string>, 'value' | 'onChange'>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   return (
     <PickerField<string>
-      value={field.value}
-      onChange={field.onChange}
+      ref={ref}
+      value={value}
+      onChange={onChange}
       error={fieldState.error?.message}
       {...props}
     />

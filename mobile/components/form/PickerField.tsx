@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { useState, type ReactNode } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { FONTS } from '@/constants/theme';
@@ -13,6 +13,8 @@ import { Touchable } from '../Touchable';
 import { Field, FieldBox, type FieldProps } from './Field';
 
 export interface PickerFieldProps<Value> extends FieldProps {
+  /** A form focuses its first invalid field, which may be off the screen. */
+  ref?: Ref<{ focus(): void }>;
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
@@ -23,6 +25,7 @@ export interface PickerFieldProps<Value> extends FieldProps {
  * system's list. On iOS the picker is a wheel, which opens in a sheet.
  */
 export function PickerField<Value extends string>({
+  ref,
   options,
   value,
   onChange,
@@ -31,11 +34,13 @@ export function PickerField<Value extends string>({
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const [isOpen, setIsOpen] = useState(false);
+  const systemPicker = useRef<Picker<Value>>(null);
   const isWheel = Platform.OS === 'ios';
   const selectedLabel = options.find((option) => option.value === value)?.label;
 
   const picker = (
     <Picker<Value>
+      ref={systemPicker}
       selectedValue={value}
       onValueChange={(selected) => onChange(selected)}
       onFocus={() => setIsOpen(true)}
@@ -55,6 +60,8 @@ export function PickerField<Value extends string>({
     Keyboard.dismiss();
     setIsOpen(true);
   }
+
+  useImperativeHandle(ref, () => ({ focus: isWheel ? openWheel : () => systemPicker.current?.focus() }));
 
   return (
     <Field {...field}>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
@@ -71,6 +72,27 @@ function MoveItemButton({ item, itemIndex, product }: ItemProps): ReactNode {
   );
 }
 
+function ShortageLine({ shortage, productId }: { shortage: Shortage; productId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  return (
+    <Row gap={4}>
+      <AppText grow variant="captionStrong" color="red">
+        {t('orders.shortageLine', {
+          required: formatNumber(shortage.required),
+          available: formatNumber(shortage.available),
+        })}
+      </AppText>
+      <Button
+        compact
+        variant="text"
+        label={t('stock.sheetTitle.received')}
+        onPress={() => navigate('ProductStock', { productId })}
+      />
+    </Row>
+  );
+}
+
 function ItemPanel({
   shortage,
   isMovable,
@@ -104,14 +126,7 @@ function ItemPanel({
         </AppText>
         {isMovable && <MoveItemButton {...props} />}
       </Row>
-      {shortage && (
-        <AppText variant="captionStrong" color="red">
-          {t('orders.shortageLine', {
-            required: formatNumber(shortage.required),
-            available: formatNumber(shortage.available),
-          })}
-        </AppText>
-      )}
+      {shortage && <ShortageLine shortage={shortage} productId={item.productId} />}
     </Panel>
   );
 }

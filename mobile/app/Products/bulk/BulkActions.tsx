@@ -16,6 +16,12 @@ import { BulkReviewSheet } from './BulkReviewSheet';
 import { PriceChangeSheet } from './PriceChangeSheet';
 import type { ProductSelection } from './useProductSelection';
 
+/** Products that have just been given a photo stay selected, because publishing them usually comes next. */
+function endsSelection({ status, rows }: BulkEdit): boolean {
+  const addsPhoto = rows.some(({ before, after }) => after.photoIds.length > before.photoIds.length);
+  return status !== 'previewed' && !addsPhoto;
+}
+
 export function BulkActions({ selection }: { selection: ProductSelection }): ReactNode {
   const { t } = useTranslation();
   const { api, localFiles, sync } = useSession();
@@ -45,7 +51,7 @@ export function BulkActions({ selection }: { selection: ProductSelection }): Rea
 
   function closeReview(): void {
     setShownEdit(null);
-    if (shownEdit?.status !== 'previewed') selection.stop();
+    if (shownEdit && endsSelection(shownEdit)) selection.stop();
   }
 
   const statusPreview = useAction(previewAction);

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { getFocusedRouteNameFromRoute, StackActions, useNavigation } from '@react-navigation/native';
 import { useSession } from '@/context/SessionContext';
 import { useAppForm } from '@/hooks/form/useAppForm';
 import { useSubmitFormEdit } from '@/hooks/queries/edits';
@@ -43,13 +43,23 @@ export function useProductForm({ buildEdit, ...options }: ProductFormOptions): P
     }
   }
 
+  /** Opened from any tab, the editor leads to the list. Opened from a warehouse or a queue, it returns there. */
+  function closeEditor(): void {
+    const previousRoute = navigation.getState()?.routes.at(-2);
+    if (previousRoute?.name === 'Tabs' && getFocusedRouteNameFromRoute(previousRoute) !== 'Products') {
+      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Products' }));
+    } else {
+      navigation.goBack();
+    }
+  }
+
   const form: ProductForm = useAppForm({
     ...options,
     schema: productFormSchema,
     onSubmit: saveValues,
     onSuccess(outcome) {
       if (outcome) showOutcome(outcome);
-      if (navigation.isFocused()) navigation.goBack();
+      if (navigation.isFocused()) closeEditor();
     },
   });
   return form;

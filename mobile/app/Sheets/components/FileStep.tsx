@@ -10,13 +10,13 @@ import { useSession } from '@/context/SessionContext';
 import { useAction } from '@/hooks/useAction';
 import { hasErrorCode } from '@/services/api/errors';
 import { shareFile } from '@/services/device/documents';
-import type { PickedDocument } from '@/services/device/media';
 import { describeError } from '@/services/errorText';
 import { EXPORT_FORMATS, type ExportFormat } from '@midmak/domain/contract/exports';
+import type { RejectedSheet } from '../useImportFlow';
 
 interface FileStepProps {
-  rejection: { document: PickedDocument; error: unknown } | undefined;
-  onReadAs: (document: PickedDocument, encoding: string) => void;
+  rejection: RejectedSheet | undefined;
+  onReadAs: (rejection: RejectedSheet, encoding: string) => void;
 }
 
 function ExportButton({ format }: { format: ExportFormat }): ReactNode {
@@ -50,7 +50,7 @@ export function FileStep({ rejection, onReadAs }: FileStepProps): ReactNode {
             <Button
               compact
               label={t('sheets.readAsWindowsArabic')}
-              onPress={() => onReadAs(rejection.document, 'windows-1256')}
+              onPress={() => onReadAs(rejection, 'windows-1256')}
             />
           )}
         </Column>

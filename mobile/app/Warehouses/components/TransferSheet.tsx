@@ -64,6 +64,7 @@ export function TransferSheet({ product, warehouse, warehouses, onClose }: Trans
         options={destinations.map(({ id, name }) => ({ value: id, label: name }))}
       />
       <FormNumberField
+        autoFocus
         kind="quantity"
         control={control}
         name="quantity"
