@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { useRuntime } from '@/context/RuntimeContext';
 import { useOptionalSession } from '@/context/SessionContext';
 import type { Drafts } from '@/services/offline/drafts';
@@ -8,14 +8,9 @@ export function useDrafts(): Drafts {
   return useOptionalSession()?.drafts ?? anonymousDrafts;
 }
 
-/** State that survives a restart. Setting undefined deletes it. `key` must not change while mounted. */
+/** State that survives a restart, and that all components with the same key share. Setting undefined deletes it. */
 export function useDraftValue<Value>(key: string): [Value | undefined, (value: Value | undefined) => void] {
   const drafts = useDrafts();
-  const [value, setValue] = useState(() => drafts.getDraft<Value>(key));
-
-  function saveValue(nextValue: Value | undefined): void {
-    setValue(nextValue);
-    drafts.setDraft(key, nextValue);
-  }
-  return [value, saveValue];
+  const value = useSyncExternalStore(drafts.subscribe, () => drafts.getDraft<Value>(key));
+  return [value, (nextValue) => drafts.setDraft(key, nextValue)];
 }

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { useRuntime } from '@/context/RuntimeContext';
 import { useSession } from '@/context/SessionContext';
-import { probeApi } from '@/services/api/connectivity';
+import { probeApi } from '@/services/api/httpClient';
 import { connectLiveUpdates } from '@/services/api/liveUpdates';
 import { MIRROR_KEY } from '@/services/offline/queryCache';
 import type { UserSession } from '@/services/session/userSession';
@@ -40,7 +40,7 @@ export function useLiveUpdates(onNotification: (notification: Notification) => v
     const unsubscribeOnline = runtime.isOnline.subscribe(catchUp);
     const appStateSubscription = AppState.addEventListener('change', (state) => {
       if (state !== 'active') return;
-      void probeApi(runtime);
+      void probeApi(runtime.http);
       catchUp();
     });
     refreshEverything(session);

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useReducer, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
 import { PlaceholderScreen } from '@/components/screen/Screen';
@@ -17,14 +17,16 @@ import { useProductActions } from './editor/useProductActions';
 function EditProductForm({
   product,
   warehouses,
+  onParked,
 }: {
   product: LocalProduct;
   warehouses: Warehouse[];
+  onParked: () => void;
 }): ReactNode {
   const { t } = useTranslation();
   const { navigate, goBack, dispatch } = useNavigation();
   const productId = product.id;
-  const form = useEditForm(product, warehouses);
+  const form = useEditForm(product, warehouses, onParked);
   const { changeStatus, deleteProduct } = useProductActions(product, () => {
     form.markSaved();
     goBack();
@@ -72,7 +74,16 @@ export function EditProductScreen({ route }: ScreenProps<'EditProduct'>): ReactN
   const { t } = useTranslation();
   const product = useProduct(route.params.productId);
   const warehouses = useWarehouses();
+  // A parked save is part of the product from then on, so the form opens anew on it, with its errors.
+  const [formKey, reopenForm] = useReducer((key) => key + 1, 0);
   if (!product.data) return <PlaceholderScreen title={t('products.editTitle')} resource={product} />;
   if (!warehouses.data) return <PlaceholderScreen title={t('products.editTitle')} resource={warehouses} />;
-  return <EditProductForm product={product.data} warehouses={warehouses.data} />;
+  return (
+    <EditProductForm
+      key={formKey}
+      onParked={reopenForm}
+      product={product.data}
+      warehouses={warehouses.data}
+    />
+  );
 }

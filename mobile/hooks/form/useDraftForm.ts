@@ -25,6 +25,7 @@ export interface DraftForm<Values extends FieldValues, Output> extends UseFormRe
   unknown,
   Output
 > {
+  draftKey: string;
   isRestored: boolean;
   hasChanges(): boolean;
   /** Deletes the draft, and makes `values`, or else the current values, the unchanged state. */
@@ -70,6 +71,7 @@ export function useDraftForm<Values extends FieldValues, Output>(
 
   return {
     ...form,
+    draftKey,
     isRestored: restoredDraft !== undefined,
     hasChanges: () => getChanges() !== null,
     markSaved(values) {

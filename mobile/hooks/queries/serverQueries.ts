@@ -1,9 +1,10 @@
 import { useInfiniteQuery, useQuery, type QueryClient, type QueryKey } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useState } from 'react';
 import { useRuntime } from '@/context/RuntimeContext';
 import { useSession } from '@/context/SessionContext';
 import type { CallOptions } from '@/services/api/httpClient';
 import { SERVER_KEY } from '@/services/offline/queryCache';
+import { createWriteKeys } from '@/services/offline/writeKeys';
 import type { Topic } from '@midmak/domain/contract/live';
 import type { Page } from '@midmak/domain/contract/route';
 import type { RequestInput, RouteName, RouteOutput } from '@midmak/domain/contract/routes';
@@ -73,10 +74,7 @@ export function useServerList<Name extends RouteName>(
   return { data: query.data, error: query.error, refresh: () => query.refetch(), ...getPaging(query) };
 }
 
-/**
- * Returns a function that sends a write, then refetches its topics. The same input keeps its idempotency
- * key until it has succeeded, so a retry after a lost response is applied once.
- */
+/** Returns a function that sends a write, then refetches its topics. */
 export function useServerWrite<Name extends RouteName>(
   name: Name,
   topics: readonly Topic[],
@@ -84,15 +82,14 @@ export function useServerWrite<Name extends RouteName>(
 ): Write<Name> {
   const session = useSession();
   const { createId } = useRuntime().services;
-  const keysByInput = useRef(new Map<string, string>());
+  const [writeKeys] = useState(() => createWriteKeys(name, session.drafts, createId));
 
   return async (input, options) => {
-    const inputJson = JSON.stringify(input);
-    const idempotencyKey = keysByInput.current.get(inputJson) ?? createId();
-    keysByInput.current.set(inputJson, idempotencyKey);
+    // The input does not identify a file, so the same input may be another request.
+    const idempotencyKey = options?.file ? createId() : writeKeys.getKey(input);
     try {
       const output = await session.api.callRoute(name, input, { ...options, idempotencyKey });
-      keysByInput.current.clear();
+      writeKeys.clearKeys();
       await onSuccess?.(output);
       return output;
     } finally {

@@ -18,6 +18,7 @@ export const sync = {
     failedCount_other: '{{count}} تعديل تحتاج مراجعتك',
     state: { queued: 'في الانتظار', failed: 'يحتاج مراجعة' },
     savedLocally: 'حُفظ على الجهاز، وسيُزامَن تلقائياً.',
+    parked: 'حُفظ على الجهاز، وسيُزامَن بعد تصحيح التعديل المرفوض لهذا المنتج.',
     kind: {
       createProduct: 'منتج جديد',
       updateProduct: 'تعديل منتج',
@@ -32,6 +33,8 @@ export const sync = {
     discardTitle: 'تجاهل هذا التعديل؟',
     discardMessage: 'سيُحذف من الجهاز ولن يُرسل.',
     discardProductMessage: 'سيُحذف المنتج الجديد من الجهاز مع صوره وتعديلاته اللاحقة.',
+    discardSentMessage:
+      'أُرسل ولم يصل تأكيده، فربما حُفظ فعلاً. راجع المنتج بعد المزامنة التالية قبل إدخاله من جديد.',
     emptyTitle: 'كل شيء مُزامَن',
     emptyMessage: 'تعديلاتك أثناء انقطاع الشبكة تنتظر هنا حتى يعود الاتصال.',
   },

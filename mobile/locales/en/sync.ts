@@ -10,6 +10,7 @@ export const sync = {
     failedCount_other: '{{count}} edits need your attention',
     state: { queued: 'Queued', failed: 'Needs attention' },
     savedLocally: 'Saved on this device. It will sync by itself.',
+    parked: 'Saved on this device. It will sync once this product’s refused edit is fixed.',
     kind: {
       createProduct: 'New product',
       updateProduct: 'Product edit',
@@ -24,6 +25,8 @@ export const sync = {
     discardTitle: 'Discard this edit?',
     discardMessage: 'It is removed from this device and not sent.',
     discardProductMessage: 'The new product is removed from this device, with its photos and later edits.',
+    discardSentMessage:
+      'It was sent but not confirmed, so it may already be saved. Check the product after the next sync before you enter it again.',
     emptyTitle: 'Everything is synced',
     emptyMessage: 'Edits that you make offline wait here until you are back online.',
   },

@@ -1,7 +1,7 @@
 import type { Tokens } from '@midmak/domain/contract/accounts';
 import { ApiError } from '@midmak/domain/contract/errors';
 import type { AppServices } from '../appServices';
-import { hasErrorCode } from './errors';
+import { hasErrorCode, isRejection } from './errors';
 import type { ApiClient } from './httpClient';
 
 export interface AuthorizedClient extends ApiClient {
@@ -11,6 +11,7 @@ export interface AuthorizedClient extends ApiClient {
 interface AuthorizedClientOptions {
   http: ApiClient;
   services: Pick<AppServices, 'tokenStore' | 'createId'>;
+  userId: string;
   initialTokens: Tokens | null;
   /** Aborted at sign-out. No request or refresh starts after that. */
   signal: AbortSignal;
@@ -22,6 +23,7 @@ interface AuthorizedClientOptions {
 export function createAuthorizedClient({
   http,
   services,
+  userId,
   initialTokens,
   signal,
   onExpired,
@@ -34,6 +36,12 @@ export function createAuthorizedClient({
     if (signal.aborted) throw new ApiError('unauthorized');
   }
 
+  /** The browser stores a sign-in's cookie even if the page is closed before the app has seen the response. */
+  async function assertOwnTokens({ accessToken }: Tokens): Promise<void> {
+    const { user } = await http.callRoute('getAccount', {}, { accessToken });
+    if (user.id !== userId) throw new ApiError('unauthorized');
+  }
+
   async function refreshTokens(): Promise<Tokens> {
     assertSignedIn();
     try {
@@ -41,13 +49,16 @@ export function createAuthorizedClient({
         refreshToken: tokens?.refreshToken,
         cookie: tokenStore.usesCookie,
       });
+      if (tokenStore.usesCookie) await assertOwnTokens(renewed);
       assertSignedIn();
       await tokenStore.saveTokens(renewed);
       tokens = renewed;
       return renewed;
     } catch (error) {
-      if (hasErrorCode(error, 'unauthorized') && !signal.aborted) onExpired();
-      throw error;
+      // A caller would take any other rejection for the rejection of its own request.
+      if (!hasErrorCode(error, 'unauthorized') && !isRejection(error)) throw error;
+      if (!signal.aborted) onExpired();
+      throw new ApiError('unauthorized');
     }
   }
 

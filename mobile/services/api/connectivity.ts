@@ -1,21 +1,15 @@
 import NetInfo from '@react-native-community/netinfo';
 import { getBackoffDelayMs } from '../backoff';
 import type { Runtime } from '../runtime';
+import { probeApi } from './httpClient';
 
-const PROBE_TIMEOUT_MS = 6000;
 const MAX_PROBE_INTERVAL_MS = 5000;
-
-/** The outcome reaches `runtime.isOnline` through the HTTP client. */
-export async function probeApi({ http }: Runtime): Promise<void> {
-  await http.callRoute('getHealth', {}, { timeoutMs: PROBE_TIMEOUT_MS }).catch(() => undefined);
-}
 
 /**
  * Online means that the API answers. The system's network state is only a reason to check, since Wi-Fi
  * may have no route to the server. Returns the function that stops monitoring.
  */
-export function monitorConnectivity(runtime: Runtime): () => void {
-  const { isOnline, services } = runtime;
+export function monitorConnectivity({ http, isOnline, services }: Runtime): () => void {
   let probeCount = 0;
   let probeTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
@@ -25,12 +19,12 @@ export function monitorConnectivity(runtime: Runtime): () => void {
     probeCount = isOnline.getValue() ? 0 : probeCount + 1;
     if (isStopped || probeCount === 0) return;
     const delayMs = Math.min(getBackoffDelayMs(probeCount), MAX_PROBE_INTERVAL_MS);
-    probeTimer = setTimeout(() => probeApi(runtime).then(scheduleProbe), delayMs);
+    probeTimer = setTimeout(() => probeApi(http).then(scheduleProbe), delayMs);
   }
 
   // By default NetInfo would probe a third party's address.
   NetInfo.configure({ reachabilityUrl: `${services.apiUrl}/health`, reachabilityShouldRun: () => false });
-  const unsubscribeNetInfo = NetInfo.addEventListener(() => void probeApi(runtime));
+  const unsubscribeNetInfo = NetInfo.addEventListener(() => void probeApi(http));
   const unsubscribeOnline = isOnline.subscribe(scheduleProbe);
   scheduleProbe();
 

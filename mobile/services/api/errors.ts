@@ -18,3 +18,9 @@ export function isRejection(error: unknown): error is ApiError {
 export function hasErrorCode(error: unknown, code: ApiError['code']): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }
+
+/** A rejection handler that turns a 404 into null. */
+export function resolveNotFound(error: unknown): null {
+  if (hasErrorCode(error, 'not_found')) return null;
+  throw error;
+}

@@ -1,4 +1,5 @@
 import axios, { type AxiosResponse } from 'axios';
+import { z } from 'zod';
 import {
   buildHttpRequest,
   listMultipartFields,
@@ -12,6 +13,7 @@ import type { Observable } from '../observable';
 import { hasErrorCode, NetworkError } from './errors';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
+const PROBE_TIMEOUT_MS = 6000;
 /** For a request that carries a file or processes thousands of products. */
 export const LONG_TIMEOUT_MS = 180_000;
 
@@ -39,6 +41,14 @@ function buildFormData(body: HttpRequest['body'], file: Blob): FormData {
   return formData;
 }
 
+/** Checks the field names only, so that an older app accepts a newer server's values. */
+function hasOutputFields({ output }: Route, data: unknown): boolean {
+  if (typeof data !== 'object') return false;
+  if (!(output instanceof z.ZodObject)) return true;
+  const fields = Object.entries<z.ZodType>(output.shape);
+  return data !== null && fields.every(([name, field]) => name in data || field.safeParse(undefined).success);
+}
+
 /** A captive portal or a proxy can answer in the API's place, with any status. That counts as no response. */
 function readOutput(route: Route, { status, headers, data }: AxiosResponse): unknown {
   const contentType = String(headers['content-type'] ?? '');
@@ -48,7 +58,7 @@ function readOutput(route: Route, { status, headers, data }: AxiosResponse): unk
   if (status === (route.status ?? 200)) {
     if (route.output === noOutput) return undefined;
     if (isFile && headers['content-disposition']) return { content: new Uint8Array(data), contentType };
-    if (isJson && typeof data === 'object') return data;
+    if (isJson && hasOutputFields(route, data)) return data;
   }
   const body: unknown = isFile && isJson ? JSON.parse(new TextDecoder().decode(data)) : data;
   const apiError = parseErrorBody(body, headers['retry-after']);
@@ -57,7 +67,15 @@ function readOutput(route: Route, { status, headers, data }: AxiosResponse): unk
   throw new NetworkError(`${route.path} received status ${status} from something other than the API`);
 }
 
-/** The app's one axios client. Each outcome also tells `isOnline` whether the API can be reached. */
+/** The outcome reaches the client's `isOnline`. */
+export async function probeApi(http: ApiClient): Promise<void> {
+  await http.callRoute('getHealth', {}, { timeoutMs: PROBE_TIMEOUT_MS }).catch(() => undefined);
+}
+
+/**
+ * The app's one axios client. Any success sets `isOnline`, and only a failed health probe clears it. Each
+ * reconnection refetches everything, so one failing route that could clear it would cause a request loop.
+ */
 export function createHttpClient(apiUrl: string, isOnline: Observable<boolean>): ApiClient {
   const client = axios.create({ baseURL: apiUrl, withCredentials: true, validateStatus: null });
 
@@ -86,7 +104,7 @@ export function createHttpClient(apiUrl: string, isOnline: Observable<boolean>):
       });
   }
 
-  return {
+  const http: ApiClient = {
     async callRoute(name, input, options = {}) {
       const route: Route = routes[name];
       try {
@@ -94,9 +112,13 @@ export function createHttpClient(apiUrl: string, isOnline: Observable<boolean>):
         isOnline.setValue(true);
         return output as RouteOutput<typeof name>;
       } catch (error) {
-        if (error instanceof NetworkError || hasErrorCode(error, 'unavailable')) isOnline.setValue(false);
+        if (error instanceof NetworkError || hasErrorCode(error, 'unavailable')) {
+          if (name === 'getHealth') isOnline.setValue(false);
+          else if (isOnline.getValue()) void probeApi(http);
+        }
         throw error;
       }
     },
   };
+  return http;
 }

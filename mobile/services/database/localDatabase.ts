@@ -1,3 +1,5 @@
+import { createTaskQueue } from '../taskQueue';
+
 export type SqlValue = string | number | null;
 
 /** The part of expo-sqlite's database that the app uses. */
@@ -16,14 +18,7 @@ export interface LocalDatabase extends SqlExecutor {
 
 /** Runs statements and transactions one at a time: they share a connection, so they must not overlap. */
 export function createLocalDatabase(driver: SqliteDriver): LocalDatabase {
-  let queueTail: Promise<unknown> = Promise.resolve();
-
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task);
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
-
+  const enqueueTask = createTaskQueue();
   return {
     runAsync: (statement, params) => enqueueTask(() => driver.runAsync(statement, params)),
     getAllAsync: (statement, params) => enqueueTask(() => driver.getAllAsync(statement, params)),

@@ -68,7 +68,10 @@ export async function openChangeFeed({
         return page.hasMore;
       } catch (error) {
         if (!hasErrorCode(error, 'cursor_expired')) throw error;
+        const wasComplete = Boolean(state.getValue()?.syncedAt);
         await restartFeed();
+        // A cursor that expires again before the mirror is complete is retried with backoff.
+        if (!wasComplete) throw error;
         return true;
       }
     },

@@ -21,8 +21,12 @@ export function checkEdit(
   warehouses: readonly WarehouseState[],
   isOnline: boolean,
 ): void {
+  // A line in a deleted warehouse exists only in a queued edit, and must not block its own removal.
+  const stockLines = product.stockLines.filter((line) =>
+    warehouses.some(({ id }) => id === line.warehouseId),
+  );
   try {
-    planEdit(product, edit, warehouses);
+    planEdit({ ...product, stockLines }, edit, warehouses);
   } catch (error) {
     // The server's own answer leads to the conflict sheet, or names the reserving orders.
     const isLeftToServer =

@@ -27,6 +27,8 @@ export interface OutboxEntry {
   savedAt: string;
   /** The server's rejection. It blocks the later entries of the same product. */
   error: ErrorBody | null;
+  /** A request was made and got no response, so the server may have applied the edit. */
+  isSent?: boolean;
   /**
    * The server's copy from before an adjustment was first sent. If the response is lost, a newer copy may
    * already include the adjustment, and applying it to that copy would show it twice.

@@ -1,6 +1,6 @@
 import { ApiError } from '@midmak/domain/contract/errors';
 import type { UploadPurpose } from '@midmak/domain/contract/uploads';
-import { hasErrorCode } from '../api/errors';
+import { hasErrorCode, resolveNotFound } from '../api/errors';
 import type { ApiClient } from '../api/httpClient';
 import type { AppServices, FileStore } from '../appServices';
 import type { SqlExecutor } from '../database/localDatabase';
@@ -14,12 +14,17 @@ export interface FileReference {
   fileName?: string;
 }
 
+interface UploadRow {
+  idempotency_key: string;
+  upload_id: string | null;
+}
+
 export interface LocalFiles {
   /** Copies a picker's temporary file to persistent storage, and resolves with its local id. */
   saveFile(sourceUri: string): Promise<string>;
   /** Uploads the local files that are not uploaded yet, and resolves with all the server's ids. */
   uploadFiles(files: readonly FileReference[], purpose: UploadPurpose): Promise<string[]>;
-  /** Runs `send`. If the server has cleaned up an upload, forgets those of `files` and runs it once more. */
+  /** Runs `send`. If the server has cleaned up uploads of `files`, forgets those and runs it once more. */
   sendWithUploads<Result>(files: readonly FileReference[], send: () => Promise<Result>): Promise<Result>;
 }
 
@@ -32,27 +37,36 @@ export function createLocalFiles(
   api: ApiClient,
   { fileStore, createId }: Pick<AppServices, 'fileStore' | 'createId'>,
 ): LocalFiles {
+  async function findUploadRow(fileId: string): Promise<UploadRow | undefined> {
+    return (await sql.getAllAsync<UploadRow>('select * from uploads where file_id = ?', [fileId]))[0];
+  }
+
   async function uploadFile(
     { id, fileName = 'photo.jpg' }: FileReference,
     purpose: UploadPurpose,
   ): Promise<string> {
     await sql.runAsync('insert or ignore into uploads values (?, ?, null)', [id, createId()]);
-    const [row] = await sql.getAllAsync<{ idempotency_key: string; upload_id: string | null }>(
-      'select * from uploads where file_id = ?',
-      [id],
-    );
+    const row = await findUploadRow(id);
     if (row?.upload_id) return row.upload_id;
 
     const uri = await fileStore.getFileUri(id);
     if (!uri) throw new ApiError('upload_not_found', { message: `The local file ${id} is missing` });
-    const file = await fileStore.createUploadPart(uri, id);
-    const upload = await api.callRoute(
-      'createUpload',
-      { purpose, fileName },
-      { file, idempotencyKey: row?.idempotency_key },
-    );
+    const options = { file: await fileStore.createUploadPart(uri, id), idempotencyKey: row?.idempotency_key };
+    const upload = await api
+      .callRoute('createUpload', { purpose, fileName }, options)
+      .catch((error: unknown) => {
+        // The first upload with this key cannot be retrieved, so the file is sent again like a cleaned-up one.
+        throw hasErrorCode(error, 'idempotency_key_reused') ? new ApiError('upload_not_found') : error;
+      });
     await sql.runAsync('update uploads set upload_id = ? where file_id = ?', [upload.id, id]);
     return upload.id;
+  }
+
+  /** An upload that still exists keeps its id, which other queued edits may have sent or may expect. */
+  async function forgetMissingUpload(fileId: string): Promise<void> {
+    const id = (await findUploadRow(fileId))?.upload_id;
+    if (id && (await api.callRoute('getUpload', { id }).catch(resolveNotFound))) return;
+    await sql.runAsync('delete from uploads where file_id = ?', [fileId]);
   }
 
   return {
@@ -72,7 +86,7 @@ export function createLocalFiles(
         return await send();
       } catch (error) {
         if (!hasErrorCode(error, 'upload_not_found')) throw error;
-        for (const { id } of files) await sql.runAsync('delete from uploads where file_id = ?', [id]);
+        for (const { id } of files) await forgetMissingUpload(id);
         return send();
       }
     },

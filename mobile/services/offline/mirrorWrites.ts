@@ -107,9 +107,8 @@ export async function saveChangePage(
   await saveOrders(sql, page.orders);
 }
 
-/** Deletes everything that was read from the server. */
 export async function clearMirror(sql: SqlExecutor): Promise<void> {
-  for (const table of ['products', 'warehouses', 'open_orders', 'query_cache']) {
+  for (const table of ['products', 'warehouses', 'open_orders']) {
     await sql.runAsync(`delete from ${table}`, []);
   }
   await writeValue(sql, 'feed', null);

@@ -16,79 +16,89 @@ interface OutboxOptions {
   onProductsChanged: (products: LocalProduct[]) => void;
 }
 
+/** The caller's own write, which commits or fails together with the outbox's. */
+type ExtraWrite = (transaction: SqlExecutor) => Promise<void>;
+
 /** One user's queued edits. Each method is one transaction that also updates the product in the mirror. */
 export interface Outbox {
   /** Oldest first. */
   entries: Observable<OutboxEntry[]>;
   /** Reads the entries, and applies them to the mirror. */
   loadEntries(): Promise<void>;
-  /** An edit of a product with a rejected entry is merged into that entry, which is then sent again. */
-  addEdit(product: ProductLabel, edit: Edit): Promise<void>;
-  /** The replacement is other input, so it gets a new idempotency key. */
-  replaceEdit(entry: OutboxEntry, edit: Edit, error: ErrorBody | null): Promise<void>;
-  retryEntry(entry: OutboxEntry): Promise<void>;
+  /**
+   * Resolves with the new entry's idempotency key. An edit of a product with a rejected entry is instead
+   * merged into that entry, which is then sent again, and the result is null.
+   */
+  addEdit(product: ProductLabel, edit: Edit, extraWrite?: ExtraWrite): Promise<string | null>;
+  /** For a rejected entry. The replacement is other input, so it gets a new idempotency key. */
+  replaceEdit(entry: OutboxEntry, edit: Edit, error: ErrorBody | null): Promise<unknown>;
+  retryEntry(entry: OutboxEntry): Promise<unknown>;
   /** Discarding the creation of a product also discards its later edits. */
-  discardEntry(entry: OutboxEntry): Promise<void>;
-  prepareEntry(entry: OutboxEntry): Promise<void>;
+  discardEntry(entry: OutboxEntry, extraWrite?: ExtraWrite): Promise<void>;
+  /** Call right before the request. Resolves with false if the entry has been discarded. */
+  markSent(entry: OutboxEntry, baseProduct: Product | undefined): Promise<boolean>;
   completeEntry(entry: OutboxEntry, serverProduct: Product | null): Promise<void>;
   failEntry(entry: OutboxEntry, error: ErrorBody, serverProduct: Product | null): Promise<void>;
 }
 
-type EntryChange = (sql: SqlExecutor, productEntries: OutboxEntry[]) => Promise<void>;
+type EntryChange<Result = void> = (sql: SqlExecutor, productEntries: OutboxEntry[]) => Promise<Result>;
 
 export function createOutbox({ database, userId, createId, onProductsChanged }: OutboxOptions): Outbox {
   const entries = createObservable<OutboxEntry[]>([]);
 
   /** `serverProduct` is undefined to keep the mirror's copy. */
-  async function changeEntries(
+  async function changeEntries<Result>(
     id: string,
-    change: EntryChange,
+    change: EntryChange<Result>,
     serverProduct?: Product | null,
-  ): Promise<void> {
-    const result = await database.runTransaction(async (sql) => {
-      await change(
-        sql,
-        (await readEntries(sql, userId)).filter((entry) => entry.product.id === id),
-      );
+  ): Promise<Result> {
+    const saved = await database.runTransaction(async (sql) => {
+      const productEntries = (await readEntries(sql, userId)).filter((entry) => entry.product.id === id);
+      const result = await change(sql, productEntries);
       const allEntries = await readEntries(sql, userId);
       const product = serverProduct === undefined ? await findServerProduct(sql, id) : serverProduct;
-      return { allEntries, products: await saveProducts(sql, [{ id, product }], allEntries) };
+      return { result, allEntries, products: await saveProducts(sql, [{ id, product }], allEntries) };
     });
-    entries.setValue(result.allEntries);
-    onProductsChanged(result.products);
+    entries.setValue(saved.allEntries);
+    onProductsChanged(saved.products);
+    return saved.result;
   }
 
-  function insertEdit(
+  /** The caller's copy may be stale, so `change` receives the stored entry. Resolves with whether there is one. */
+  function changeStoredEntry(
+    { product, idempotencyKey }: OutboxEntry,
+    change: (storedEntry: OutboxEntry) => OutboxEntry,
+  ): Promise<boolean> {
+    return changeEntries(product.id, async (sql, productEntries) => {
+      const storedEntry = productEntries.find((entry) => entry.idempotencyKey === idempotencyKey);
+      if (storedEntry) await updateEntry(sql, change(storedEntry));
+      return storedEntry !== undefined;
+    });
+  }
+
+  async function insertEdit(
     sql: SqlExecutor,
     { id, nameAr, nameEn }: ProductLabel,
     edit: Edit,
     error: ErrorBody | null,
-  ): Promise<void> {
+  ): Promise<string> {
+    const idempotencyKey = createId();
     const savedAt = new Date().toISOString();
-    return insertEntry(sql, userId, {
-      idempotencyKey: createId(),
-      product: { id, nameAr, nameEn },
-      edit,
-      savedAt,
-      error,
-    });
+    await insertEntry(sql, userId, { idempotencyKey, product: { id, nameAr, nameEn }, edit, savedAt, error });
+    return idempotencyKey;
   }
 
-  /** Safe only behind a rejected entry: the server has applied none of these entries. */
-  async function rewriteEntries(
+  /** Safe only if the first of `productEntries` is rejected: the server has then applied none of them. */
+  async function mergeEntries(
     sql: SqlExecutor,
-    oldEntries: OutboxEntry[],
-    product: ProductLabel,
-    edits: Edit[],
-    firstError: ErrorBody | null,
+    productEntries: OutboxEntry[],
+    { product, edit, error }: OutboxEntry,
+    addedEdits: Edit[] = [],
   ): Promise<void> {
-    await deleteEntries(sql, oldEntries);
-    for (const [index, edit] of edits.entries())
-      await insertEdit(sql, product, edit, index === 0 ? firstError : null);
-  }
-
-  function saveEntry(entry: OutboxEntry): Promise<void> {
-    return changeEntries(entry.product.id, (sql) => updateEntry(sql, entry));
+    const laterEdits = [...productEntries.slice(1).map((entry) => entry.edit), ...addedEdits];
+    await deleteEntries(sql, productEntries);
+    for (const [index, mergedEdit] of mergeEdits(edit, laterEdits, product.id).entries())
+      await insertEdit(sql, product, mergedEdit, index === 0 ? error : null);
   }
 
   return {
@@ -107,53 +117,46 @@ export function createOutbox({ database, userId, createId, onProductsChanged }: 
       onProductsChanged(result.products);
     },
 
-    addEdit: (product, edit) =>
+    addEdit: (product, edit, extraWrite) =>
       changeEntries(product.id, async (sql, productEntries) => {
-        const [firstEntry, ...laterEntries] = productEntries;
+        await extraWrite?.(sql);
+        const [firstEntry] = productEntries;
         if (!firstEntry?.error || !isCorrectable(firstEntry.edit))
           return insertEdit(sql, product, edit, null);
-        const edits = mergeEdits(
-          firstEntry.edit,
-          [...laterEntries.map((entry) => entry.edit), edit],
-          product.id,
-        );
-        await rewriteEntries(sql, productEntries, product, edits, null);
+        // The server never had this product, so there is nothing to send.
+        if (firstEntry.edit.route === 'createProduct' && edit.route === 'deleteProduct')
+          await deleteEntries(sql, productEntries);
+        else await mergeEntries(sql, productEntries, { ...firstEntry, product, error: null }, [edit]);
+        return null;
       }),
 
-    replaceEdit: (entry, edit, error) => saveEntry({ ...entry, edit, error, idempotencyKey: createId() }),
-    retryEntry: (entry) => saveEntry({ ...entry, error: null }),
+    replaceEdit: (entry, edit, error) =>
+      changeStoredEntry(entry, (stored) =>
+        stored.error ? { ...stored, edit, error, idempotencyKey: createId() } : stored,
+      ),
+    retryEntry: (entry) => changeStoredEntry(entry, (stored) => ({ ...stored, error: null })),
+    markSent: (entry, baseProduct) =>
+      changeStoredEntry(entry, (stored) => ({ ...stored, isSent: true, baseProduct })),
 
-    discardEntry: (entry) =>
-      changeEntries(entry.product.id, (sql, productEntries) => {
-        const isUnsentCreation =
+    discardEntry: (entry, extraWrite) =>
+      changeEntries(entry.product.id, async (sql, productEntries) => {
+        const isCreation =
           entry.edit.route === 'createProduct' && productEntries[0]?.sequence === entry.sequence;
-        return deleteEntries(sql, isUnsentCreation ? productEntries : [entry]);
+        await deleteEntries(sql, isCreation ? productEntries : [entry]);
+        await extraWrite?.(sql);
       }),
-
-    async prepareEntry(entry) {
-      if (entry.edit.route !== 'adjustStock' || entry.baseProduct) return;
-      await saveEntry({
-        ...entry,
-        baseProduct: (await findServerProduct(database, entry.product.id)) ?? undefined,
-      });
-    },
 
     completeEntry: (entry, serverProduct) =>
       changeEntries(entry.product.id, (sql) => deleteEntries(sql, [entry]), serverProduct),
 
     failEntry(entry, error, serverProduct) {
-      const failedEntry = { ...entry, error, baseProduct: undefined };
+      const failedEntry = { ...entry, error, isSent: undefined, baseProduct: undefined };
       const markFailed: EntryChange = async (sql, productEntries) => {
-        const [firstEntry, ...laterEntries] = productEntries;
-        if (firstEntry?.sequence !== entry.sequence) return;
-        if (!hasConflict(failedEntry) || laterEntries.length === 0) return updateEntry(sql, failedEntry);
+        if (productEntries[0]?.sequence !== entry.sequence) return;
         // She is asked once, about her latest value, instead of once for each value that she passed through.
-        const edits = mergeEdits(
-          entry.edit,
-          laterEntries.map((later) => later.edit),
-          entry.product.id,
-        );
-        await rewriteEntries(sql, productEntries, entry.product, edits, error);
+        if (hasConflict(failedEntry) && productEntries.length > 1)
+          await mergeEntries(sql, productEntries, failedEntry);
+        else await updateEntry(sql, failedEntry);
       };
       return changeEntries(entry.product.id, markFailed, serverProduct);
     },

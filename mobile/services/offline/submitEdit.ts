@@ -1,11 +1,12 @@
 import { ApiError } from '@midmak/domain/contract/errors';
-import type { ProductUpdate } from '@midmak/domain/contract/products';
+import type { ProductState, ProductUpdate } from '@midmak/domain/contract/products';
 import { isEmptyUpdate } from '@midmak/domain/rules/productUpdates';
 import type { SqlExecutor } from '../database/localDatabase';
 import type { Observable } from '../observable';
-import type { Edit, OutboxEntry, ProductLabel } from './edits';
-import { isCorrectable } from './mergeEdits';
-import { findServerProduct } from './mirrorReads';
+import { checkEdit } from './checkEdit';
+import type { Drafts } from './drafts';
+import type { Edit, OutboxEntry } from './edits';
+import { findServerProduct, listWarehouses } from './mirrorReads';
 import type { Outbox } from './outbox';
 import { hasConflict, listConflicts } from './resolveConflict';
 import type { SyncEngine } from './syncEngine';
@@ -13,17 +14,32 @@ import type { SyncEngine } from './syncEngine';
 /** On a slow connection the form closes after this time, and the edit goes on in the background. */
 const RESPONSE_TIMEOUT_MS = 4000;
 
-export type EditOutcome = 'synced' | 'queued' | 'conflict';
+/** A parked edit stays in the outbox, in or behind a rejected entry, until the seller acts on that entry. */
+export type EditOutcome = 'synced' | 'queued' | 'conflict' | 'parked';
 
 interface Submitter {
   database: SqlExecutor;
+  drafts: Drafts;
   outbox: Outbox;
   sync: SyncEngine;
   isOnline: Observable<boolean>;
 }
 
+export interface SubmitOptions {
+  /** The draft that holds the edit's values. One transaction moves them to the outbox, or back. */
+  draftKey?: string;
+  /** Runs as soon as the edit is in SQLite. */
+  onQueued?: () => void;
+  /** Whether the caller is still on the screen to show a rejection. Otherwise the edit is parked. */
+  canShowRejection?: () => boolean;
+}
+
+function listProductEntries(outbox: Outbox, productId: string): OutboxEntry[] {
+  return outbox.entries.getValue().filter((entry) => entry.product.id === productId);
+}
+
 export function findFirstEntry(outbox: Outbox, productId: string): OutboxEntry | undefined {
-  return outbox.entries.getValue().find((entry) => entry.product.id === productId);
+  return listProductEntries(outbox, productId)[0];
 }
 
 function waitForResponse({ outbox, sync }: Submitter, productId: string): Promise<void> {
@@ -43,37 +59,48 @@ function waitForResponse({ outbox, sync }: Submitter, productId: string): Promis
 }
 
 /**
- * Queues a form's edit and, online, waits for the response. A rejection is thrown for the form to show,
- * and the edit leaves the outbox unless it has been merged with earlier ones.
+ * Queues an edit of `product`, which is as the seller saw it, and, online, waits for the response.
+ * If it rejects, the edit is not in the outbox and its draft is in place.
  */
 export async function submitEdit(
   submitter: Submitter,
-  product: ProductLabel,
+  product: ProductState,
   edit: Edit,
-  onQueued?: () => void,
+  { draftKey, onQueued, canShowRejection = () => true }: SubmitOptions = {},
 ): Promise<EditOutcome> {
-  const { outbox, isOnline } = submitter;
-  const earlierEntry = findFirstEntry(outbox, product.id);
-  await outbox.addEdit(product, edit);
+  const { database, drafts, outbox, sync, isOnline } = submitter;
+  const draft = draftKey && drafts.getDraft(draftKey);
+
+  /** What she has typed since the submission is newer, and stays. */
+  function restoreDraft(): void {
+    if (draftKey) drafts.stageDraft(draftKey, drafts.getDraft(draftKey) ?? draft);
+  }
+  async function flushDraft(transaction: SqlExecutor): Promise<void> {
+    if (draftKey) await drafts.flushDraft(transaction, draftKey);
+  }
+
+  let idempotencyKey: string | null;
+  try {
+    if (draftKey) drafts.stageDraft(draftKey, undefined);
+    checkEdit(product, edit, await listWarehouses(database), isOnline.getValue());
+    idempotencyKey = await outbox.addEdit(product, edit, flushDraft);
+  } catch (error) {
+    restoreDraft();
+    throw error;
+  }
   onQueued?.();
-  const addedEntry = outbox.entries
-    .getValue()
-    .filter((entry) => entry.product.id === product.id)
-    .at(-1);
 
-  const response = waitForResponse(submitter, product.id);
-  if (isOnline.getValue()) await response;
+  if (isOnline.getValue()) await waitForResponse(submitter, product.id);
+  else void sync.runSync();
 
-  const entry = findFirstEntry(outbox, product.id);
+  const [entry, laterEntry] = listProductEntries(outbox, product.id);
   if (!entry) return 'synced';
   if (!entry.error) return 'queued';
   if (hasConflict(entry)) return 'conflict';
+  if (entry.idempotencyKey !== idempotencyKey || laterEntry || !canShowRejection()) return 'parked';
 
-  const isMerged = earlierEntry?.error && isCorrectable(earlierEntry.edit) && isCorrectable(edit);
-  if (!isMerged) {
-    if (entry.sequence !== addedEntry?.sequence) return 'queued';
-    await outbox.discardEntry(entry);
-  }
+  restoreDraft();
+  await outbox.discardEntry(entry, flushDraft);
   throw new ApiError(entry.error.code, entry.error);
 }
 

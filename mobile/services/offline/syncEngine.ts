@@ -1,107 +1,102 @@
 import { ApiError } from '@midmak/domain/contract/errors';
-import type { Product } from '@midmak/domain/contract/products';
-import { hasErrorCode, isRejection } from '../api/errors';
-import type { ApiClient } from '../api/httpClient';
 import { getBackoffDelayMs } from '../backoff';
-import type { SqlExecutor } from '../database/localDatabase';
 import { createObservable, type Observable } from '../observable';
 import type { ChangeFeed } from './changeFeed';
 import type { OutboxEntry } from './edits';
-import type { LocalFiles } from './localFiles';
-import type { Outbox } from './outbox';
-import { sendEntry } from './sendEntry';
+import { replayEntry, type Replayer } from './replayEntry';
+
+/** After this many temporary failures of one entry, the entries of other products are sent ahead of it. */
+const MAX_BLOCKING_FAILURES = 3;
 
 export interface SyncEngine {
   /** The error that ended the last run, or null. */
   lastError: Observable<unknown>;
   /** Sends the outbox and reads the changes. Resolves when nothing more can be done now, and never rejects. */
   runSync(): Promise<void>;
-  /** The same, without waiting out the backoff of entries that failed temporarily. */
+  /** The same, without waiting for a backoff delay to end. */
   retryNow(): Promise<void>;
 }
 
-interface SyncEngineOptions {
-  api: ApiClient;
-  database: SqlExecutor;
-  outbox: Outbox;
+interface SyncEngineOptions extends Replayer {
   feed: ChangeFeed;
-  localFiles: LocalFiles;
+  isOnline: Observable<boolean>;
   signal: AbortSignal;
+}
+
+function isRateLimit(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 429;
 }
 
 /** Sends and reads in one loop, never at once, so that an older page cannot overwrite a newer response. */
 export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
-  const { api, outbox, feed, signal } = options;
+  const { outbox, feed, isOnline, signal } = options;
   const lastError = createObservable<unknown>(null);
-  /** Products whose first entry failed temporarily. They wait for the retry timer while the others go on. */
-  const deferredProductIds = new Set<string>();
+  /** By idempotency key. */
+  const entryFailureCounts = new Map<string, number>();
+  /** The keys of the entries that wait for the retry timer. */
+  const deferredKeys = new Set<string>();
   let currentRun: Promise<void> | null = null;
   let isRequested = false;
-  let failureCount = 0;
-  let retryAfterMs = 0;
+  let isFirstRequest = true;
+  let runFailureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function findNextEntry(): OutboxEntry | undefined {
-    const entries = outbox.entries.getValue();
-    const failedProductIds = new Set(entries.filter((entry) => entry.error).map((entry) => entry.product.id));
-    return entries.find(
-      ({ product }) => !failedProductIds.has(product.id) && !deferredProductIds.has(product.id),
-    );
+    const blockedProductIds = new Set<string>();
+    for (const entry of outbox.entries.getValue()) {
+      const { idempotencyKey, product, error } = entry;
+      const isDeferred = deferredKeys.has(idempotencyKey);
+      if (isDeferred && (entryFailureCounts.get(idempotencyKey) ?? 0) < MAX_BLOCKING_FAILURES) break;
+      if (error || isDeferred) blockedProductIds.add(product.id);
+      if (!blockedProductIds.has(product.id)) return entry;
+    }
+    return undefined;
   }
 
-  function fetchProduct(id: string): Promise<Product | null> {
-    return api.callRoute('getProduct', { id }).catch((error: unknown) => {
-      if (hasErrorCode(error, 'not_found')) return null;
-      throw error;
-    });
-  }
-
-  function recordRetryAfter(error: unknown): void {
-    if (error instanceof ApiError) retryAfterMs = (error.retryAfterSeconds ?? 0) * 1000;
+  function scheduleRetry(failureCount: number, error: unknown): void {
+    const retryAfterMs = error instanceof ApiError ? (error.retryAfterSeconds ?? 0) * 1000 : 0;
+    clearTimeout(retryTimer);
+    if (!signal.aborted)
+      retryTimer = setTimeout(retryNow, Math.max(getBackoffDelayMs(failureCount), retryAfterMs));
   }
 
   async function pushEntry(entry: OutboxEntry): Promise<void> {
     try {
-      await outbox.prepareEntry(entry);
-      await outbox.completeEntry(entry, await sendEntry(options, entry));
+      await replayEntry(options, entry);
     } catch (error) {
-      if (isRejection(error))
-        return outbox.failEntry(entry, error.toJSON(), await fetchProduct(entry.product.id));
-      recordRetryAfter(error);
-      deferredProductIds.add(entry.product.id);
+      if (isRateLimit(error)) throw error;
+      const failureCount = (entryFailureCounts.get(entry.idempotencyKey) ?? 0) + 1;
+      entryFailureCounts.set(entry.idempotencyKey, failureCount);
+      deferredKeys.add(entry.idempotencyKey);
+      scheduleRetry(failureCount, error);
     }
-  }
-
-  function scheduleRetry(): void {
-    if (retryTimer !== undefined || signal.aborted) return;
-    failureCount += 1;
-    retryTimer = setTimeout(retryNow, Math.max(getBackoffDelayMs(failureCount), retryAfterMs));
-    retryAfterMs = 0;
   }
 
   async function runUntilIdle(): Promise<void> {
     try {
       while (isRequested) {
         isRequested = false;
-        const entry = findNextEntry();
+        // At the start and offline, the read tests the connection, so that the entries are known to be unsent.
+        const entry = !isFirstRequest && isOnline.getValue() && findNextEntry();
+        isFirstRequest = false;
         if (entry) await pushEntry(entry);
         const hasMorePages = await feed.pullPage();
         lastError.setValue(null);
         if (hasMorePages || findNextEntry()) isRequested = true;
       }
-      if (deferredProductIds.size > 0) scheduleRetry();
-      else failureCount = 0;
+      runFailureCount = 0;
     } catch (error) {
       // The failure is not particular to an entry, so the next run starts again from the oldest.
-      deferredProductIds.clear();
+      entryFailureCounts.clear();
+      deferredKeys.clear();
+      runFailureCount += 1;
       lastError.setValue(error);
-      recordRetryAfter(error);
-      scheduleRetry();
+      scheduleRetry(runFailureCount, error);
     }
     currentRun = null;
   }
 
-  function runSync(): Promise<void> {
+  function requestRun(): Promise<void> {
     isRequested = true;
     currentRun ??= runUntilIdle();
     return currentRun;
@@ -109,11 +104,14 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
 
   function retryNow(): Promise<void> {
     clearTimeout(retryTimer);
-    retryTimer = undefined;
-    deferredProductIds.clear();
-    return runSync();
+    deferredKeys.clear();
+    return requestRun();
   }
 
   signal.addEventListener('abort', () => clearTimeout(retryTimer));
-  return { lastError, runSync, retryNow };
+  return {
+    lastError,
+    retryNow,
+    runSync: () => (isRateLimit(lastError.getValue()) && !currentRun ? Promise.resolve() : requestRun()),
+  };
 }

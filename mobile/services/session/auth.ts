@@ -4,6 +4,7 @@ import { readValue, writeValue } from '../database/keyValues';
 import { createObservable, type Observable } from '../observable';
 import { deleteUnreferencedFiles } from '../offline/localFiles';
 import { clearMirror } from '../offline/mirrorWrites';
+import { createTaskQueue } from '../taskQueue';
 import { openUserSession, type SessionEnvironment, type UserSession } from './userSession';
 
 type SignInRoute = 'signIn' | 'confirmPasswordReset';
@@ -24,7 +25,8 @@ export async function restoreAuth(environment: SessionEnvironment): Promise<Auth
   const cookie = tokenStore.usesCookie;
   const session = createObservable<UserSession | null>(null);
   const hasExpired = createObservable(false);
-  let signOutRequest: Promise<void> | null = null;
+  /** Sign-ins, sign-outs and expiries share the token store, so they must not interleave. */
+  const enqueueTask = createTaskQueue();
 
   async function sendPendingSignOut(): Promise<void> {
     if (!(await readValue(database, 'isSignOutPending'))) return;
@@ -33,16 +35,9 @@ export async function restoreAuth(environment: SessionEnvironment): Promise<Auth
     await writeValue(database, 'isSignOutPending', false);
   }
 
-  function flushSignOut(): Promise<void> {
-    signOutRequest ??= sendPendingSignOut().finally(() => {
-      signOutRequest = null;
-    });
-    return signOutRequest;
-  }
-
   /** A failure leaves the sign-out pending until the next reconnection, start or sign-in. */
-  function flushSignOutInBackground(): void {
-    if (isOnline.getValue()) flushSignOut().catch(() => undefined);
+  function sendSignOutInBackground(): void {
+    if (isOnline.getValue()) enqueueTask(sendPendingSignOut).catch(() => undefined);
   }
 
   /** Clears what was read from the server. Only the user's own sign-out also clears what she wrote. */
@@ -52,6 +47,7 @@ export async function restoreAuth(environment: SessionEnvironment): Promise<Auth
     session.getValue()?.close();
     await database.runTransaction(async (sql) => {
       await clearMirror(sql);
+      await sql.runAsync('delete from query_cache', []);
       await writeValue(sql, 'account', null);
       if (cause === 'forced') return;
       await writeValue(sql, 'isSignOutPending', true);
@@ -60,7 +56,9 @@ export async function restoreAuth(environment: SessionEnvironment): Promise<Auth
     });
   }
 
-  async function expireSession(): Promise<void> {
+  async function expireSession(expiredSession: UserSession): Promise<void> {
+    // A new password ends the old session on the server, and starts a new one here.
+    if (session.getValue() !== expiredSession) return;
     await closeSession('forced');
     await tokenStore.clearTokens();
     hasExpired.setValue(true);
@@ -68,35 +66,37 @@ export async function restoreAuth(environment: SessionEnvironment): Promise<Auth
   }
 
   async function startSession(account: Account, tokens: Tokens | null): Promise<void> {
-    session.setValue(
-      await openUserSession(environment, { account, tokens, onExpired: () => void expireSession() }),
-    );
+    const onExpired = (): void => void enqueueTask(() => expireSession(openedSession));
+    const openedSession = await openUserSession(environment, { account, tokens, onExpired });
+    session.setValue(openedSession);
     hasExpired.setValue(false);
   }
 
   await deleteUnreferencedFiles(database, fileStore);
   const savedAccount = await readValue(database, 'account');
   if (savedAccount) await startSession(savedAccount, await tokenStore.loadTokens());
-  isOnline.subscribe(flushSignOutInBackground);
-  flushSignOutInBackground();
+  isOnline.subscribe(sendSignOutInBackground);
+  sendSignOutInBackground();
 
   return {
     session,
     hasExpired,
-    async signIn(route: SignInRoute, input) {
-      await flushSignOut();
-      const { user, store, ...tokens } = await http.callRoute(route, { ...input, cookie });
-      // A mailed link can sign in while another session is open.
-      await closeSession('forced');
-      await tokenStore.saveTokens(tokens);
-      await writeValue(database, 'account', { user, store });
-      await startSession({ user, store }, tokens);
-    },
-    async signOut() {
-      await closeSession('sign_out');
-      session.setValue(null);
-      flushSignOutInBackground();
-      await deleteUnreferencedFiles(database, fileStore);
-    },
+    signIn: (route: SignInRoute, input) =>
+      enqueueTask(async () => {
+        await sendPendingSignOut();
+        const { user, store, ...tokens } = await http.callRoute(route, { ...input, cookie });
+        // A mailed link can sign in while another session is open.
+        await closeSession('forced');
+        await tokenStore.saveTokens(tokens);
+        await writeValue(database, 'account', { user, store });
+        await startSession({ user, store }, tokens);
+      }),
+    signOut: () =>
+      enqueueTask(async () => {
+        await closeSession('sign_out');
+        session.setValue(null);
+        sendSignOutInBackground();
+        await deleteUnreferencedFiles(database, fileStore);
+      }),
   };
 }

@@ -66,6 +66,7 @@ export async function openUserSession(
   const api = createAuthorizedClient({
     http,
     services,
+    userId,
     initialTokens: signIn.tokens,
     signal,
     onExpired: signIn.onExpired,
@@ -98,7 +99,7 @@ export async function openUserSession(
     outbox,
     feed,
     drafts: await loadDrafts(database, userId),
-    sync: createSyncEngine({ api, database, outbox, feed, localFiles, signal }),
+    sync: createSyncEngine({ api, database, outbox, feed, localFiles, isOnline, signal }),
     async saveAccount(nextAccount) {
       if (JSON.stringify(nextAccount) === JSON.stringify(account.getValue())) return;
       await writeValue(database, 'account', nextAccount);

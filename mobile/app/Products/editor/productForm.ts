@@ -136,10 +136,13 @@ export function buildUpdate(
   warehouses: readonly WarehouseState[],
 ): ProductUpdate {
   const warehouseIds = warehouses.map(({ id }) => id).filter((id) => id in stockLines);
+  // A queued edit may link a warehouse that has since been deleted, and for which the form has no line.
+  const isUnlinked = (id: string): boolean =>
+    stockLines[id] === null || !warehouses.some((warehouse) => warehouse.id === id);
   return {
     ...createFieldUpdate(seen, { ...fields, status: getNextStatus(seen.status, isPublished) }),
     stockLines: warehouseIds.flatMap((id) => buildLineUpdates(id, findStockLine(seen, id), stockLines[id])),
-    unlinkedWarehouseIds: warehouseIds.filter((id) => findStockLine(seen, id) && !stockLines[id]),
+    unlinkedWarehouseIds: seen.stockLines.map((line) => line.warehouseId).filter(isUnlinked),
   };
 }
 

@@ -27,7 +27,11 @@ function getSeenProduct(
 }
 
 /** The form of an existing product. It remembers what she saw, which the save sends as expected values. */
-export function useEditForm(product: LocalProduct, warehouses: Warehouse[]): ProductForm {
+export function useEditForm(
+  product: LocalProduct,
+  warehouses: Warehouse[],
+  onParked: () => void,
+): ProductForm {
   const navigation = useNavigation();
   const { drafts, outbox } = useSession();
   const draftKey = `product:${product.id}`;
@@ -35,6 +39,7 @@ export function useEditForm(product: LocalProduct, warehouses: Warehouse[]): Pro
 
   const form = useProductForm({
     draftKey,
+    onParked,
     draftContext: seenProduct,
     defaultValues: getFormValues(seenProduct, warehouses),
     buildEdit(values) {

@@ -55,9 +55,10 @@ export function useProductActions(product: LocalProduct, onDeleted: () => void):
     const outcome = await submitEdit(
       product,
       { route: 'deleteProduct', input: { id: product.id } },
-      onDeleted,
+      { onQueued: onDeleted },
     );
-    showSuccess(t(outcome === 'synced' ? 'products.deleted' : 'sync.savedLocally'));
+    if (outcome === 'synced') showSuccess(t('products.deleted'));
+    else showOutcome(outcome);
   }
 
   return { changeStatus: useAction(saveStatus), deleteProduct: useAction(confirmAndDelete) };

@@ -1,10 +1,9 @@
 import { getFocusedRouteNameFromRoute, StackActions, useNavigation } from '@react-navigation/native';
-import { useSession } from '@/context/SessionContext';
 import { useAppForm } from '@/hooks/form/useAppForm';
 import { useSubmitFormEdit } from '@/hooks/queries/edits';
 import { useEditFeedback } from '@/hooks/useEditFeedback';
 import type { Edit } from '@/services/offline/edits';
-import { findFirstEntry, type EditOutcome } from '@/services/offline/submitEdit';
+import type { EditOutcome } from '@/services/offline/submitEdit';
 import { ApiError } from '@midmak/domain/contract/errors';
 import type { ProductState } from '@midmak/domain/contract/products';
 import {
@@ -21,11 +20,12 @@ interface ProductFormOptions {
   defaultValues: ProductFormValues;
   /** Returns null when there is nothing to save. */
   buildEdit: (values: ProductFormOutput) => { product: ProductState; edit: Edit } | null;
+  /** Runs instead of closing the form when its edit has joined a rejected entry in the outbox. */
+  onParked?: () => void;
 }
 
-export function useProductForm({ buildEdit, ...options }: ProductFormOptions): ProductForm {
+export function useProductForm({ buildEdit, onParked, ...options }: ProductFormOptions): ProductForm {
   const navigation = useNavigation();
-  const { outbox } = useSession();
   const submitEdit = useSubmitFormEdit();
   const showOutcome = useEditFeedback();
 
@@ -36,10 +36,7 @@ export function useProductForm({ buildEdit, ...options }: ProductFormOptions): P
       return await submitEdit(change.product, change.edit, form);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
-      // An edit that was merged into a rejected one is answered in terms of the merged edit.
-      const entry = findFirstEntry(outbox, change.product.id);
-      const rejectedEdit = entry?.error?.fields === error.fields ? entry.edit : change.edit;
-      throw new ApiError(error.code, { fields: mapErrorPaths(error.fields, rejectedEdit) });
+      throw new ApiError(error.code, { fields: mapErrorPaths(error.fields, change.edit) });
     }
   }
 
@@ -59,7 +56,8 @@ export function useProductForm({ buildEdit, ...options }: ProductFormOptions): P
     onSubmit: saveValues,
     onSuccess(outcome) {
       if (outcome) showOutcome(outcome);
-      if (navigation.isFocused()) closeEditor();
+      if (outcome === 'parked' && onParked) onParked();
+      else if (navigation.isFocused()) closeEditor();
     },
   });
   return form;

@@ -79,6 +79,8 @@ export function LineChoices({ conflict, product, update, onResolve }: ChoicesPro
       </AppText>
       {renderChoice(t('conflict.keepCurrent'), undefined)}
       {kind === 'quantity' &&
+        rebased !== current &&
+        rebased !== requested &&
         findQuantityErrors(rebasedLine, conflict.path).length === 0 &&
         renderChoice(
           t('conflict.applyDifference', { difference: formatSignedNumber(requested - expected) }),

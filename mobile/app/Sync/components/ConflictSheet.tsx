@@ -21,27 +21,29 @@ export function ConflictSheet({ entry, onClose }: { entry: OutboxEntry; onClose:
   const product = useServerProduct(entry.product.id).data;
   const update = getProductUpdate(entry.edit);
   const resolution = useAction((resolved: ProductUpdate) => saveResolution(session, entry, resolved));
-  if (!product || !update) return null;
+  if (product === undefined || !update) return null;
 
-  const [conflict] = listConflicts(entry, product);
-  const choiceProps = { product, update, onResolve: resolution.run };
+  const conflict = product ? listConflicts(entry, product)[0] : undefined;
+  const choiceProps = { update, onResolve: resolution.run };
   return (
     <Sheet
       title={t(conflict?.kind === 'quantity' ? 'conflict.quantityTitle' : 'conflict.fieldTitle')}
-      subtitle={getProductName(product)}
+      subtitle={getProductName(product ?? entry.product)}
       onClose={onClose}
       footer={<Button compact variant="text" label={t('conflict.later')} onPress={onClose} />}
     >
-      {conflict?.kind === 'field' ? (
-        <FieldChoices conflict={conflict} {...choiceProps} />
-      ) : (
-        conflict && <LineChoices conflict={conflict} {...choiceProps} />
-      )}
-      {!conflict && (
+      {!product || !conflict ? (
         <>
-          <AppText color="secondary">{t('conflict.gone')}</AppText>
-          <Button label={t('common.retry')} onPress={() => resolution.run(update)} />
+          <AppText color="secondary">{t(product ? 'conflict.gone' : 'errors.product_deleted')}</AppText>
+          <Button
+            label={t(product ? 'common.retry' : 'common.done')}
+            onPress={() => resolution.run(update)}
+          />
         </>
+      ) : conflict.kind === 'field' ? (
+        <FieldChoices conflict={conflict} product={product} {...choiceProps} />
+      ) : (
+        <LineChoices conflict={conflict} product={product} {...choiceProps} />
       )}
     </Sheet>
   );

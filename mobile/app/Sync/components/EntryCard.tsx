@@ -1,62 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { Card, Panel } from '@/components/Card';
 import { ChangeLine } from '@/components/ChangeLine';
 import { Column, Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { SyncBadge } from '@/components/ProductBadges';
-import { useSession } from '@/context/SessionContext';
-import { useAction } from '@/hooks/useAction';
 import { useFormatter } from '@/hooks/useFormatter';
 import { describeError } from '@/services/errorText';
-import { showDialog } from '@/services/feedback';
 import type { OutboxEntry } from '@/services/offline/edits';
-import { hasConflict } from '@/services/offline/resolveConflict';
 import { ApiError } from '@midmak/domain/contract/errors';
 import { useEditChanges } from '../useEditChanges';
-import { ConflictSheet } from './ConflictSheet';
-
-function EntryActions({ entry }: { entry: OutboxEntry }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { outbox, sync } = useSession();
-  const [isResolving, setIsResolving] = useState(false);
-  const { edit, error, product } = entry;
-
-  function fixEntry(): void {
-    if (hasConflict(entry)) setIsResolving(true);
-    else
-      navigation.navigate(edit.route === 'adjustStock' ? 'ProductStock' : 'EditProduct', {
-        productId: product.id,
-      });
-  }
-
-  const retry = useAction(() => outbox.retryEntry(entry).then(sync.retryNow));
-  const discard = useAction(async () => {
-    const choice = await showDialog({
-      title: t('sync.discardTitle'),
-      message: t(edit.route === 'createProduct' ? 'sync.discardProductMessage' : 'sync.discardMessage'),
-      choices: [{ id: 'discard', label: t('sync.discard'), variant: 'danger' }],
-    });
-    if (choice) await outbox.discardEntry(entry).then(sync.retryNow);
-  });
-
-  return (
-    <Row wrap justify="flex-end">
-      {error && error.code !== 'not_found' && (
-        <Button grow compact label={t('sync.fix')} onPress={fixEntry} />
-      )}
-      {error && <Button grow compact variant="secondary" label={t('common.retry')} onPress={retry.run} />}
-      <Button compact variant="danger" label={t('sync.discard')} onPress={discard.run} />
-      {isResolving && hasConflict(entry) && (
-        <ConflictSheet entry={entry} onClose={() => setIsResolving(false)} />
-      )}
-    </Row>
-  );
-}
+import { EntryActions } from './EntryActions';
 
 /** `isBlocked` is for an entry that waits behind a rejected one of the same product. */
 export function EntryCard({ entry, isBlocked }: { entry: OutboxEntry; isBlocked: boolean }): ReactNode {

@@ -3,6 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { typedQuantity } from '@/hooks/form/typedFields';
 import { useSubmitEdit } from '@/hooks/queries/edits';
 import { useDrafts, useDraftValue } from '@/hooks/useDrafts';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useIsMounted } from '@/hooks/useIsMounted';
+import { hasErrorCode } from '@/services/api/errors';
 import { describeError } from '@/services/errorText';
 import { showToast } from '@/services/feedback';
 import { ApiError } from '@midmak/domain/contract/errors';
@@ -32,6 +35,8 @@ interface QuantityEdit {
 export function useQuantityEdit(product: ProductState, line: StockLine): QuantityEdit {
   const { t } = useTranslation();
   const submitEdit = useSubmitEdit();
+  const { getProductName } = useFormatter();
+  const isMounted = useIsMounted();
   const drafts = useDrafts();
   const draftKey = `quantity:${line.id}`;
   const [draft, setDraft] = useDraftValue<QuantityDraft>(draftKey);
@@ -46,8 +51,7 @@ export function useQuantityEdit(product: ProductState, line: StockLine): Quantit
     if (!typed) return;
     try {
       const quantity = parseInput(schema, typed.text);
-      setDraft(undefined);
-      if (quantity === typed.seenQuantity) return;
+      if (quantity === typed.seenQuantity) return setDraft(undefined);
       setSavingQuantity(quantity);
       const input = {
         productId: product.id,
@@ -55,13 +59,14 @@ export function useQuantityEdit(product: ProductState, line: StockLine): Quantit
         quantity,
         expectedQuantity: typed.seenQuantity,
       };
-      await submitEdit(product, { route: 'setStockLine', input }).finally(() =>
+      await submitEdit(product, { route: 'setStockLine', input }, { draftKey }).finally(() =>
         setSavingQuantity((current) => (current === quantity ? undefined : current)),
       );
     } catch (failure) {
-      setDraft(typed);
-      if (failure instanceof ApiError) setError(encodeValueError(failure.fields[0] ?? failure));
-      else showToast({ tone: 'red', title: describeError(t, failure) });
+      if (hasErrorCode(failure, 'unauthorized')) return;
+      if (failure instanceof ApiError && isMounted())
+        setError(encodeValueError(failure.fields[0] ?? failure));
+      else showToast({ tone: 'red', title: describeError(t, failure), message: getProductName(product) });
     }
   }
 
