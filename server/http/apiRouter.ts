@@ -28,8 +28,11 @@ async function sendFile(response: Response, file: FileResponse): Promise<void> {
   response.type(file.contentType);
   if (!('stream' in file.content)) return void response.send(file.content);
 
-  response.setHeader('Content-Length', file.content.size);
-  await pipeline(file.content.stream, response).catch((error: NodeJS.ErrnoException) => {
+  const { stream, size } = file.content;
+  response.setHeader('Content-Length', size);
+  await pipeline(stream, response).catch((error: NodeJS.ErrnoException) => {
+    // `pipeline` leaves the file open if the response was closed before the call.
+    stream.destroy();
     // Any other error means that the client has closed the connection.
     if (error.syscall === 'read') throw error;
   });
@@ -60,6 +63,8 @@ export function createApiRouter<Context>(
       file?: UploadedFile,
     ): Promise<unknown> => {
       const fields: unknown = route.method === 'GET' ? request.query : request.body;
+      // A parsed body can take twenty times its size, so a waiting request keeps only its validated input.
+      request.body = undefined;
       return handler(backend.context, {
         routeName,
         input: parseInput(route.input, { ...(fields as object), ...request.params }) as ApiRequest['input'],

@@ -97,12 +97,12 @@ export async function runModel(options) {
   try {
     const cluster = await startCluster(deployment);
     const expected = new Totals();
+    const sellers = [];
+    while (sellers.length < SELLER_COUNT) sellers.push(await setUpSeller(cluster.instances[0], expected));
     const run = {
       cluster,
       expected,
-      sellers: await Promise.all(
-        Array.from({ length: SELLER_COUNT }, () => setUpSeller(cluster.instances[0], expected)),
-      ),
+      sellers,
       platform: { tokens: { accessToken: deployment.environment.PLATFORM_API_KEY } },
       networkRandom: createRandom(`${options.seed}:network`),
       confirmedWrites: [],

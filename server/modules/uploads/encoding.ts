@@ -2,17 +2,18 @@ import { fileTypeFromBuffer } from 'file-type';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { createFieldError } from '@midmak/domain/contract/errors';
-import { LIMITS } from '@midmak/domain/contract/limits';
 import type { FileVariant, UploadPurpose } from '@midmak/domain/contract/uploads';
+import { assertDecodable } from './imageLimits';
 
 const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 const PDF_TYPE = 'application/pdf';
 const FULL_SIZE_PIXELS = 1600;
 const THUMBNAIL_PIXELS = 240;
 
-// Decoding a large image takes a few hundred megabytes, so images are decoded one at a time and not cached.
+// Decoding a large image takes a few hundred megabytes, so: one image at a time, one thread, no cache.
 const limitDecoding = pLimit(1);
 sharp.cache(false);
+sharp.concurrency(1);
 
 export interface EncodedUpload {
   contentType: string;
@@ -25,9 +26,7 @@ function rejectContent(): never {
 
 /** sharp writes no metadata unless asked, so the output loses the camera's EXIF and location. */
 async function encodeImage(content: Buffer): Promise<EncodedUpload> {
-  const { width, height } = await sharp(content, { limitInputPixels: false }).metadata().catch(rejectContent);
-  if (width * height > LIMITS.uploadPixels)
-    throw createFieldError('file', 'image_too_large', LIMITS.uploadPixels);
+  assertDecodable(await sharp(content, { limitInputPixels: false }).metadata().catch(rejectContent));
 
   const full = await sharp(content, { autoOrient: true })
     .resize(FULL_SIZE_PIXELS, FULL_SIZE_PIXELS, { fit: 'inside', withoutEnlargement: true })
