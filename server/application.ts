@@ -1,7 +1,7 @@
 import type { Server } from 'node:http';
 import type { Context } from './context';
 import { createDatabase } from './db/database';
-import { createPool } from './db/pool';
+import { createPool, REQUEST_POOL_NAME } from './db/pool';
 import { trackConnections } from './http/drain';
 import { createExpressApp } from './http/expressApp';
 import { startJobRunner } from './jobs/runner';
@@ -37,8 +37,8 @@ export async function attachApplication(
 ): Promise<Application> {
   const { settings, services, webAppDirectory } = options;
   const { logger } = services;
-  const requestPool = createPool(settings.databaseUrl, settings.databasePoolSize, logger);
-  const backgroundPool = createPool(settings.databaseUrl, BACKGROUND_POOL_SIZE, logger);
+  const requestPool = createPool(settings.databaseUrl, REQUEST_POOL_NAME, settings.databasePoolSize, logger);
+  const backgroundPool = createPool(settings.databaseUrl, 'midmak-background', BACKGROUND_POOL_SIZE, logger);
 
   const live = createLiveServer(
     (token) => authenticateUser(context, token),

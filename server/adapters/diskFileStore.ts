@@ -27,9 +27,14 @@ async function syncDirectory(path: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
-/** Keys start with a UUID; its first two characters name a subdirectory. A key is written only once. */
+/** Keys start with a UUID; its first two characters name a subdirectory. */
+export function getFilePath(rootDirectory: string, key: string): string {
+  return join(rootDirectory, key.slice(0, 2), key);
+}
+
+/** A key is written only once. */
 export function createDiskFileStore(rootDirectory: string): FileStore {
-  const getPath = (key: string): string => join(rootDirectory, key.slice(0, 2), key);
+  const getPath = (key: string): string => getFilePath(rootDirectory, key);
 
   return {
     async writeFile(key, content) {

@@ -3,6 +3,8 @@ import type { Logger } from 'winston';
 
 const { builtins } = pg.types;
 
+export const REQUEST_POOL_NAME = 'midmak-requests';
+
 const SESSION_SETTINGS = {
   timezone: 'UTC',
   jit: 'off',
@@ -48,9 +50,11 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return parsers;
 }
 
-export function createPool(databaseUrl: string, size: number, logger: Logger): pg.Pool {
+/** `name` identifies the pool's connections in pg_stat_activity. */
+export function createPool(databaseUrl: string, name: string, size: number, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
+    application_name: name,
     max: size,
     connectionTimeoutMillis: 5000,
     idleTimeoutMillis: 60_000,

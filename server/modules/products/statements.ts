@@ -8,21 +8,27 @@ import {
   isLowStock,
 } from '@midmak/domain/rules/products';
 import { selectJsonRows } from '../../db/expressions';
+import type { Products } from '../../db/schema.generated';
 import type { StoreTransaction } from '../../writes/storeWrite';
+
+export function deriveProductColumns(
+  product: ProductState,
+): Pick<Products, 'skuKey' | 'searchText' | 'displayStatus' | 'isLowStock' | 'availableQuantity'> {
+  return {
+    skuKey: getSkuKey(product.sku),
+    searchText: getProductSearchText(product),
+    displayStatus: getDisplayStatus(product),
+    isLowStock: isLowStock(product),
+    availableQuantity: getAvailableQuantity(product),
+  };
+}
 
 /** Inserts or updates every column that follows from the products' state. */
 export function buildProductUpsert(
   transaction: StoreTransaction,
   products: readonly ProductState[],
 ): RawBuilder<unknown> {
-  const rows = products.map((product) => ({
-    ...product,
-    skuKey: getSkuKey(product.sku),
-    searchText: getProductSearchText(product),
-    displayStatus: getDisplayStatus(product),
-    isLowStock: isLowStock(product),
-    availableQuantity: getAvailableQuantity(product),
-  }));
+  const rows = products.map((product) => ({ ...product, ...deriveProductColumns(product) }));
   const source = selectJsonRows(rows, {
     id: 'uuid',
     nameAr: 'text',
