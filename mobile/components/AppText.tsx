@@ -24,7 +24,11 @@ function getTextAlign(align: Alignment, isRtl: boolean): TextStyle['textAlign'] 
   return (align === 'start') === isMirrored ? 'right' : 'left';
 }
 
+/** Android ignores `writingDirection`, and takes the direction from the first strong character. */
+const DIRECTION_MARKS = { rtl: '\u200F', ltr: '\u200E' };
+
 export function AppText({
+  children,
   variant = 'body',
   color = 'text',
   align = 'start',
@@ -35,17 +39,21 @@ export function AppText({
 }: AppTextProps): ReactNode {
   const { colors } = useAppearance();
   const locale = useLocale();
+  const writingDirection = direction === 'auto' ? undefined : (direction ?? locale.direction);
   const textStyle: TextStyle = {
     color: colors[color],
     textAlign: getTextAlign(align, locale.isRtl),
-    writingDirection: direction === 'auto' ? undefined : (direction ?? locale.direction),
+    writingDirection,
   };
   return (
     <Text
       maxFontSizeMultiplier={2}
       style={[styles[variant], grow ? styles.grow : styles.shrink, textStyle, style]}
       {...props}
-    />
+    >
+      {Platform.OS === 'android' && writingDirection && DIRECTION_MARKS[writingDirection]}
+      {children}
+    </Text>
   );
 }
 

@@ -1,4 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 
 interface Selection {
   /** Null while the list is not in selection mode. */
@@ -16,5 +18,18 @@ export function useSelection(): Selection {
       return next;
     });
   }, []);
+
+  const isSelecting = selectedIds !== null;
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSelecting || Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setSelectedIds(null);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isSelecting]),
+  );
+
   return { selectedIds, setSelectedIds, toggleId };
 }

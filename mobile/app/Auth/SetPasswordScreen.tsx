@@ -13,14 +13,14 @@ import { useOptionalSession } from '@/context/SessionContext';
 import { useAppForm } from '@/hooks/form/useAppForm';
 import { MIN_PASSWORD_LENGTH } from '@midmak/domain/contract/accounts';
 import { routes } from '@midmak/domain/contract/routes';
-import { ignoreLink } from '../navigation/linking';
+import { ignoreLink, USED_TOKEN_KEY } from '../navigation/linking';
 import { LINK_PREFIX, SET_PASSWORD_PATH, type ScreenProps } from '../navigation/routes';
 
 const schema = routes.confirmPasswordReset.input.pick({ token: true, password: true });
 
 export function SetPasswordScreen({ route, navigation }: ScreenProps<'SetPassword'>): ReactNode {
   const { t } = useTranslation();
-  const { auth } = useRuntime();
+  const { auth, anonymousDrafts } = useRuntime();
   const isSignedIn = useOptionalSession() !== null;
   const token = route.params?.token ?? '';
   const form = useAppForm({
@@ -31,6 +31,7 @@ export function SetPasswordScreen({ route, navigation }: ScreenProps<'SetPasswor
       ignoreLink(token);
       return auth.signIn('confirmPasswordReset', input);
     },
+    onSuccess: () => anonymousDrafts.setDraft(USED_TOKEN_KEY, token),
   });
   const isTokenInvalid = useFormState({ control: form.control }).errors.token !== undefined;
 

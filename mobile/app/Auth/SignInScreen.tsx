@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -14,6 +14,7 @@ import { useLocale } from '@/context/LocaleContext';
 import { useRuntime } from '@/context/RuntimeContext';
 import { useObservable } from '@/context/useObservable';
 import { useAppForm } from '@/hooks/form/useAppForm';
+import { useFocusedInputScroll } from '@/hooks/useKeyboard';
 import { routes } from '@midmak/domain/contract/routes';
 import type { ScreenProps } from '../navigation/routes';
 import { EMAIL_INPUT } from './emailInput';
@@ -25,6 +26,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { auth, savePreferences } = useRuntime();
   const hasExpired = useObservable(auth.hasExpired);
   const otherLanguage = useLocale().language === 'ar' ? 'en' : 'ar';
+  const scrollView = useRef<ScrollView>(null);
+  useFocusedInputScroll(() => scrollView.current);
   const form = useAppForm({
     draftKey: 'signIn',
     schema,
@@ -36,7 +39,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
 
   return (
     <SafeAreaView style={styles.page}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView ref={scrollView} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <Row justify="flex-end">
           <Button
             compact

@@ -5,6 +5,7 @@ import { Portal } from 'react-native-paper';
 import type { Theme } from '@/constants/theme';
 import { useAppearance } from '@/context/AppearanceContext';
 import { useLocale } from '@/context/LocaleContext';
+import { useRuntime } from '@/context/RuntimeContext';
 import { useAccount, useOptionalSession } from '@/context/SessionContext';
 import { DeleteAccountScreen } from '../Account/DeleteAccountScreen';
 import { StoreSetupScreen } from '../Account/StoreSetupScreen';
@@ -39,7 +40,11 @@ function AppStack({ initialRouteName, overlay, children }: PropsWithChildren<App
   const { t } = useTranslation();
   const appearance = useAppearance();
   const theme = useMemo(() => createNavigationTheme(appearance), [appearance]);
-  const linking = useMemo(() => createLinking(initialRouteName), [initialRouteName]);
+  const { anonymousDrafts } = useRuntime();
+  const linking = useMemo(
+    () => createLinking(initialRouteName, anonymousDrafts),
+    [initialRouteName, anonymousDrafts],
+  );
 
   return (
     <NavigationContainer

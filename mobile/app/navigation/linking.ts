@@ -1,5 +1,9 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import type { Drafts } from '@/services/offline/drafts';
 import { LINK_PREFIX, SET_PASSWORD_PATH, type StackParams } from './routes';
+
+/** A phone delivers its launch address again after a reload, and Android also after a restart from Recents. */
+export const USED_TOKEN_KEY = 'usedLinkToken';
 
 const ignoredTokens = new Set<string>();
 
@@ -9,7 +13,12 @@ export function ignoreLink(token: string): void {
 }
 
 /** The address of each screen, for links and the browser's history. */
-export function createLinking(initialRouteName: keyof StackParams): LinkingOptions<StackParams> {
+export function createLinking(
+  initialRouteName: keyof StackParams,
+  drafts: Drafts,
+): LinkingOptions<StackParams> {
+  const usedToken = drafts.getDraft<string>(USED_TOKEN_KEY);
+  if (usedToken) ignoreLink(usedToken);
   return {
     prefixes: [LINK_PREFIX],
     getStateFromPath: (path, config) =>

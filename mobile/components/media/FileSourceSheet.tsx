@@ -1,7 +1,8 @@
 import { Camera } from 'expo-camera';
 import { requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useSession } from '@/context/SessionContext';
 import { useAction } from '@/hooks/useAction';
@@ -40,6 +41,9 @@ export function FileSourceSheet({
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [deniedPermission, setDeniedPermission] = useState<MediaPermission | null>(null);
   const { run, isPending } = useAction((step: () => Promise<void>) => step());
+
+  // The composer's keyboard would stay open over the camera.
+  useEffect(() => Keyboard.dismiss(), []);
 
   async function addImages(images: PickedImage[]): Promise<void> {
     setIsCameraOpen(false);

@@ -1,10 +1,10 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { GUTTER, RADIUS } from '@/constants/theme';
 import { useAppearance } from '@/context/AppearanceContext';
-import { useBottomInset } from '@/hooks/useKeyboard';
+import { useBottomInset, useFocusedInputScroll } from '@/hooks/useKeyboard';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
@@ -28,6 +28,8 @@ export function Sheet({
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const paddingBottom = useBottomInset() + GUTTER;
+  const scrollView = useRef<ScrollView>(null);
+  useFocusedInputScroll(() => scrollView.current);
 
   return (
     <Portal>
@@ -57,7 +59,11 @@ export function Sheet({
             </Column>
             <IconButton variant="muted" icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            ref={scrollView}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}

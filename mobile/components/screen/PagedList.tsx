@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { GUTTER } from '@/constants/theme';
 import type { PagedResource, Resource } from '@/hooks/queries/resource';
+import { useFocusedInputScroll } from '@/hooks/useKeyboard';
 import { Button } from '../Button';
 import { Placeholder } from '../states/Placeholder';
 import { PullToRefresh } from './Refresh';
@@ -50,6 +51,7 @@ export function PagedList<Item extends { id: string }>({
   scrollResetKey,
 }: PagedListProps<Item>): ReactNode {
   const list = useRef<FlashListRef<Item>>(null);
+  useFocusedInputScroll(() => list.current?.getNativeScrollRef());
   useEffect(() => {
     list.current?.scrollToTop({ animated: false });
   }, [scrollResetKey]);

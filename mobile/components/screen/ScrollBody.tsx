@@ -1,6 +1,7 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { GUTTER, SECTION_GAP } from '@/constants/theme';
+import { useFocusedInputScroll } from '@/hooks/useKeyboard';
 import { PullToRefresh } from './Refresh';
 
 interface ScrollBodyProps {
@@ -13,8 +14,11 @@ export function ScrollBody({
   onRefresh,
   children,
 }: PropsWithChildren<ScrollBodyProps>): ReactNode {
+  const scrollView = useRef<ScrollView>(null);
+  useFocusedInputScroll(() => scrollView.current);
   return (
     <ScrollView
+      ref={scrollView}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { gap }]}
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}

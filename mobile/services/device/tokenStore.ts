@@ -9,7 +9,8 @@ const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE
 export const tokenStore: TokenStore = {
   usesCookie: false,
   async loadTokens() {
-    const json = await SecureStore.getItemAsync(KEY, OPTIONS);
+    // Reading rejects if the Keystore has lost its key. Signing in again is the only remedy, so the app must start.
+    const json = await SecureStore.getItemAsync(KEY, OPTIONS).catch(() => null);
     return json ? (JSON.parse(json) as Tokens) : null;
   },
   saveTokens: (tokens) => SecureStore.setItemAsync(KEY, JSON.stringify(tokens), OPTIONS),

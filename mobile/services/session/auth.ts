@@ -72,9 +72,16 @@ export async function restoreAuth(environment: SessionEnvironment): Promise<Auth
     hasExpired.setValue(false);
   }
 
+  /** A database that was copied from another phone comes without its tokens, and must not open the store. */
+  async function restoreSession(account: Account): Promise<void> {
+    const tokens = await tokenStore.loadTokens();
+    await startSession(account, tokens);
+    if (!tokens && !cookie) await expireSession();
+  }
+
   await deleteUnreferencedFiles(database, fileStore);
   const savedAccount = await readValue(database, 'account');
-  if (savedAccount) await startSession(savedAccount, await tokenStore.loadTokens());
+  if (savedAccount) await restoreSession(savedAccount);
   isOnline.subscribe(sendSignOutInBackground);
   sendSignOutInBackground();
 
