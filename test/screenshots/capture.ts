@@ -1,0 +1,64 @@
+import { fileURLToPath } from 'node:url';
+import { PHONE_VIEWPORT } from '../support/browser';
+import { auditAccessibility, auditLayout } from './audit';
+
+const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
+const SMALL_VIEWPORT = { width: 360, height: 640 };
+
+const VARIANTS = [
+  { name: 'navy-390', colorScheme: 'dark', viewport: PHONE_VIEWPORT, audit: auditAccessibility },
+  { name: 'light-390', colorScheme: 'light', viewport: PHONE_VIEWPORT, audit: auditAccessibility },
+  { name: 'light-360', colorScheme: 'light', viewport: SMALL_VIEWPORT },
+  { name: 'navy-360', colorScheme: 'dark', viewport: SMALL_VIEWPORT, audit: auditLayout },
+  { name: 'navy-tablet', colorScheme: 'dark', viewport: { width: 1024, height: 1366 } },
+  { name: 'navy-large-text', colorScheme: 'dark', viewport: PHONE_VIEWPORT, prepare: doubleTextSize },
+];
+
+/** Runs in the page. A browser has no text-size setting that reaches the app, so this imitates a phone's. */
+function doubleTextSize() {
+  const sizes = [...document.querySelectorAll('[dir=auto], [dir=auto] span')].map((element) => {
+    const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+    return { element, fontFamily, fontSize, lineHeight };
+  });
+  for (const { element, fontSize, lineHeight } of sizes.filter(
+    ({ fontFamily }) => fontFamily !== 'ionicons',
+  )) {
+    Object.assign(element.style, {
+      fontSize: `calc(2 * ${fontSize})`,
+      lineHeight: `calc(2 * ${lineHeight})`,
+    });
+  }
+}
+
+/** Saves every variant of what the page shows, and resolves with the problems that the audits find. */
+async function captureVariants(page, language, sceneName) {
+  const problems = [];
+  for (const { name, colorScheme, viewport, audit, prepare } of VARIANTS) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize(viewport);
+    if (prepare) await page.evaluate(prepare);
+    await page.waitForTimeout(200);
+    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${language}-${name}/${sceneName}.png` });
+    for (const problem of (await audit?.(page)) ?? []) problems.push(`${sceneName} (${name}): ${problem}`);
+  }
+  return problems;
+}
+
+/**
+ * A scene is `[name, path, ...steps]`. A step is the label of a button to press, or a function.
+ * SCENES, a regular expression, limits the run to the scenes whose names match.
+ */
+export async function captureScenes(app, language, groupName, scenes) {
+  const problems = [];
+  for (const [name, path, ...steps] of scenes) {
+    const sceneName = `${groupName}-${name}`;
+    if (!new RegExp(process.env.SCENES ?? '').test(sceneName)) continue;
+    await app.openPath(path);
+    await app.page.getByRole('main').waitFor();
+    for (const step of steps) await (typeof step === 'string' ? app.getButton(step).click() : step());
+    // Lets the data, the photos and the entrance settle.
+    await app.page.waitForTimeout(1200);
+    problems.push(...(await captureVariants(app.page, language, sceneName)));
+  }
+  return problems;
+}

@@ -1,0 +1,135 @@
+const SHEET_CSV =
+  'الكود,الاسم,الوحدة,السعر,الكمية\nCEM-OPC-50,,,16.25,\nBLK-25,بلك معزول 25 سم,حبة,5.40,800\nGYP-40,جبس 40 كجم,كرتون,14,120';
+
+/** The ids of records that show the most of each screen. */
+export async function findSceneRecords(seller) {
+  const [products, orders, reviews, tickets] = await Promise.all(
+    ['listProducts', 'listOrders', 'listReviews', 'listTickets'].map((name) => seller.listAll(name)),
+  );
+  const findId = (records, status) => records.find((record) => record.status === status)?.id;
+  return {
+    product: products[0],
+    warehouseId: products[0].stockLines[0].warehouseId,
+    draftProductId: findId(products, 'draft'),
+    reviewId: reviews.at(-1).id,
+    getOrderId: (status) => findId(orders, status),
+    getTicketId: (status) => findId(tickets, status),
+  };
+}
+
+/** The screens that need no record. */
+export const LIST_SCENES = [
+  ['home', '/'],
+  ['products', '/products'],
+  ['orders', '/orders'],
+  ['finance', '/finance'],
+  ['warehouses', '/warehouses'],
+  ['withdrawals', '/withdrawals'],
+  ['withdrawal-new', '/withdrawals/new'],
+  ['upcoming', '/upcoming'],
+  ['statement', '/statement'],
+  ['sales', '/sales'],
+  ['reviews', '/reviews'],
+  ['tickets', '/support'],
+  ['notifications', '/notifications'],
+];
+
+function scrollToEnd({ page }) {
+  return async () => {
+    await page.waitForTimeout(1000);
+    await page.mouse.move(8, 400);
+    await page.mouse.wheel(0, 5000);
+  };
+}
+
+export function listRecordScenes(app, { product, warehouseId, reviewId, getOrderId, getTicketId }) {
+  return [
+    ['more', '/more'],
+    ['product', `/products/${product.id}`],
+    ['product-end', `/products/${product.id}`, scrollToEnd(app)],
+    ['product-stock', `/products/${product.id}/stock`],
+    ['warehouse', `/warehouses/${warehouseId}`],
+    ['movements', `/movements?warehouseId=${warehouseId}`],
+    ['order-new', `/orders/${getOrderId('new')}`],
+    ['order-new-end', `/orders/${getOrderId('new')}`, scrollToEnd(app)],
+    ['order-delivered-end', `/orders/${getOrderId('delivered')}`, scrollToEnd(app)],
+    ['review', `/reviews/${reviewId}`],
+    ['ticket', `/support/${getTicketId('awaiting_seller')}`],
+  ];
+}
+
+export function listFormScenes(app, { product, warehouseId, draftProductId, getOrderId, getTicketId }) {
+  const { t, page } = app;
+  const selectAll = [t('common.select'), t('common.selectAll')];
+  const stockPath = `/products/${product.id}/stock`;
+
+  async function chooseSheet() {
+    const fileChooser = page.waitForEvent('filechooser');
+    await app.getButton(t('sheets.chooseFile')).click();
+    await (
+      await fileChooser
+    ).setFiles({ name: 'prices.csv', mimeType: 'text/csv', buffer: Buffer.from(SHEET_CSV) });
+  }
+
+  return [
+    ['more-end', '/more', scrollToEnd(app)],
+    ['sign-out', '/more', t('more.signOut')],
+    ['profile', '/profile'],
+    ['password', '/profile/password'],
+    ['delete-account', '/profile/delete'],
+    ['store', '/store'],
+    ['bank', '/bank'],
+    ['notification-settings', '/notifications/settings'],
+    ['sales-end', '/sales', scrollToEnd(app)],
+    ['product-new', '/products/new'],
+    ['product-errors', '/products/new', t('common.save')],
+    ['product-delete', `/products/${draftProductId}`, t('products.delete')],
+    ['product-reviews', `/reviews?productId=${product.id}`],
+    ['warehouse-filter', '/products', t('warehouses.warehouse')],
+    ['bulk-select', '/products', ...selectAll],
+    ['bulk-price', '/products', ...selectAll, t('bulk.prices')],
+    [
+      'bulk-preview',
+      '/products?category=steel',
+      ...selectAll,
+      t('bulk.prices'),
+      () => app.getField(t('bulk.value')).fill('150'),
+      t('common.preview'),
+    ],
+    ['import', '/sheets'],
+    ['import-columns', '/sheets', chooseSheet],
+    ['import-preview', '/sheets', chooseSheet, t('common.preview')],
+    ['warehouse-new', '/warehouses/new'],
+    ['warehouse-delete', `/warehouses/${warehouseId}/edit`, t('warehouses.delete')],
+    ['stock-receive', stockPath, t('stock.action.received')],
+    ['stock-write-off', stockPath, t('stock.action.written_off')],
+    ['stock-transfer', stockPath, t('stock.transfer')],
+    ['order-reject', `/orders/${getOrderId('new')}`, t('orders.action.rejected')],
+    ['order-move-item', `/orders/${getOrderId('new')}`, t('orders.changeWarehouse')],
+    ['order-shipped', `/orders/${getOrderId('shipped')}`],
+    ['camera', `/orders/${getOrderId('shipped')}`, t('media.addPhoto'), t('media.takePhoto')],
+    ['ticket-new', '/support/new'],
+    ['ticket-attach', '/support/new', t('support.attach')],
+    ['ticket-link-order', '/support/new', t('support.linkOrder')],
+    ...['open', 'resolved', 'closed'].map((status) => [
+      `ticket-${status}`,
+      `/support/${getTicketId(status)}`,
+    ]),
+    [
+      'leave-form',
+      '/warehouses/new',
+      () => app.getField(t('warehouses.name')).fill('حوش الشفا'),
+      t('common.back'),
+    ],
+    // These two change the store, so they come last.
+    ['import-done', '/sheets', chooseSheet, t('common.preview'), t('common.apply')],
+    [
+      'accept-several',
+      '/orders',
+      t('orders.acceptSeveral'),
+      () => page.waitForTimeout(500),
+      t('common.selectAll'),
+      t('orders.acceptSelected'),
+    ],
+  ];
+}

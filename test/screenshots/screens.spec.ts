@@ -1,0 +1,146 @@
+import { SELLER_LOGIN } from '@midmak/dev/demo/logins';
+import { seedDemoStore } from '@midmak/dev/demo/seedDemoStore';
+import { ApiError } from '@midmak/domain/contract/errors';
+import { expect, test } from '../e2e/fixtures';
+import { createAppPage } from '../support/appPage';
+import { createTestClient } from '../support/client';
+import { createProduct, createStockedProduct, createUser } from '../support/factories';
+import { captureScenes } from './capture';
+import { createExtremeStore } from './extremeStore';
+import { findSceneRecords, LIST_SCENES, listFormScenes, listRecordScenes } from './scenes';
+
+const DATA_ROUTES = /\/api\/(?!auth|health)/;
+const STATE_SCENES = LIST_SCENES.filter(([name]) =>
+  ['home', 'products', 'orders', 'finance', 'sales', 'tickets'].includes(name),
+);
+
+/** The app then follows the colour scheme that each capture emulates. */
+async function signInWithSystemAppearance(app, credentials) {
+  await app.signIn(credentials);
+  await app.getTab('More').click();
+  await app.getControl('radio', app.t('more.appearances.system')).click();
+  await app.page.waitForTimeout(2000);
+}
+
+test('the demo store, online and offline', async ({ app, server, language }) => {
+  await seedDemoStore({
+    apiUrl: server.apiUrl,
+    platformApiKey: server.settings.platformApiKey,
+    clock: server.clock,
+  });
+  server.clock.reset();
+  const seller = createTestClient(server.apiUrl, await server.anonymous.callRoute('signIn', SELLER_LOGIN));
+  const records = await findSceneRecords(seller);
+  await signInWithSystemAppearance(app, SELLER_LOGIN);
+
+  const problems = await captureScenes(app, language, 'demo', [
+    ...LIST_SCENES,
+    ...listRecordScenes(app, records),
+    ...listFormScenes(app, records),
+  ]);
+  await app.page.route('**/api/**', (route) => route.abort());
+  const offlineScenes = [...STATE_SCENES.slice(0, 4), ['order', `/orders/${records.getOrderId('accepted')}`]];
+  problems.push(...(await captureScenes(app, language, 'offline', offlineScenes)));
+
+  expect(problems).toEqual([]);
+});
+
+test('a store with the longest names and amounts', async ({ app, server, language }) => {
+  const seller = await createExtremeStore(server);
+  await signInWithSystemAppearance(app, seller.credentials);
+  const scenes = [...LIST_SCENES, ...listRecordScenes(app, await findSceneRecords(seller))];
+
+  expect(await captureScenes(app, language, 'extreme', scenes)).toEqual([]);
+});
+
+test('a new store while loading, after a failure and when empty', async ({ app, seller, language }) => {
+  await app.page.route(DATA_ROUTES, () => undefined);
+  await signInWithSystemAppearance(app, seller.credentials);
+  const problems = await captureScenes(app, language, 'loading', STATE_SCENES);
+
+  await app.page.route(DATA_ROUTES, (route) =>
+    route.fulfill({ status: 500, json: new ApiError('internal_error') }),
+  );
+  problems.push(...(await captureScenes(app, language, 'error', STATE_SCENES)));
+
+  await app.page.unroute(DATA_ROUTES);
+  problems.push(
+    ...(await captureScenes(app, language, 'empty', [
+      ...LIST_SCENES,
+      ['sync', '/sync'],
+      ['delete-account', '/profile/delete'],
+    ])),
+  );
+
+  expect(problems).toEqual([]);
+});
+
+test('queued, rejected and conflicting edits', async ({ app, seller, language }) => {
+  const { t, page } = app;
+  const product = await createStockedProduct(seller, { sku: 'CEM-50' });
+  const draft = await createProduct(seller, { sku: 'RB-12', nameAr: 'حديد تسليح 12 مم' });
+  const [line] = product.stockLines;
+  await signInWithSystemAppearance(app, seller.credentials);
+
+  await page.route('**/api/**', (route) => route.abort());
+  const problems = await captureScenes(app, language, 'sync', [
+    [
+      'stock',
+      `/warehouses/${line.warehouseId}`,
+      () => app.getField(`${t('productFields.quantity')}: ${product.nameAr}`).fill('150'),
+      () => page.keyboard.press('Enter'),
+    ],
+    [
+      'saved',
+      `/products/${draft.id}`,
+      () => app.getField(t('productFields.sku')).fill('CEM-50'),
+      t('common.save'),
+      () => app.getTab('Products').click(),
+    ],
+    ['queued', '/sync'],
+  ]);
+
+  await seller.callRoute('setStockLine', {
+    productId: product.id,
+    warehouseId: line.warehouseId,
+    quantity: 70,
+    expectedQuantity: 100,
+  });
+  await page.unroute('**/api/**');
+  problems.push(
+    ...(await captureScenes(app, language, 'sync', [
+      ['conflict', '/products'],
+      ['rejected', '/sync', t('conflict.later')],
+    ])),
+  );
+
+  expect(problems).toEqual([]);
+});
+
+test('the screens before a store exists', async ({ app, server, seller, language, context }) => {
+  const { t } = app;
+  await signInWithSystemAppearance(app, seller.credentials);
+  await app.getButton(t('more.signOut')).click();
+  await app.page
+    .getByRole('alertdialog')
+    .getByRole('button', { name: t('more.signOut') })
+    .click();
+  await app.getButton(t('auth.signIn')).waitFor();
+
+  const problems = await captureScenes(app, language, 'auth', [
+    ['sign-in', '/sign-in'],
+    ['sign-in-errors', '/sign-in', t('auth.signIn')],
+    ['forgot-password', '/forgot-password'],
+    ['sign-up', '/sign-up'],
+    ['link-sent', '/sign-up?email=name@example.com', t('auth.sendLink')],
+    ['set-password', '/set-password?token=example'],
+  ]);
+  await app.openPath('/');
+  await app.submitSignIn((await createUser(server)).credentials);
+  problems.push(...(await captureScenes(app, language, 'auth', [['store-setup', '/']])));
+
+  const secondTab = createAppPage(await context.newPage(), server.origin, language);
+  problems.push(...(await captureScenes(secondTab, language, 'auth', [['second-tab', '/']])));
+
+  expect(problems).toEqual([]);
+});
