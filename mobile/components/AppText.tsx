@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
-import { TYPOGRAPHY, type ForegroundColor } from '@/constants/theme';
+import { MAX_TEXT_SCALE, TYPOGRAPHY, type ForegroundColor } from '@/constants/theme';
 import { useAppearance } from '@/context/AppearanceContext';
 import { useLocale } from '@/context/LocaleContext';
+import { getScalingStyle } from './textScaling';
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 type Alignment = 'start' | 'center' | 'end';
@@ -15,6 +16,7 @@ interface AppTextProps extends TextProps {
   direction?: 'auto' | 'ltr';
   /** Takes the free space of a row. */
   grow?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 /** A phone swaps left and right in a right-to-left layout. A browser does not. */
@@ -34,6 +36,7 @@ export function AppText({
   align = 'start',
   direction,
   grow,
+  maxFontSizeMultiplier = MAX_TEXT_SCALE,
   style,
   ...props
 }: AppTextProps): ReactNode {
@@ -47,8 +50,14 @@ export function AppText({
   };
   return (
     <Text
-      maxFontSizeMultiplier={2}
-      style={[styles[variant], grow ? styles.grow : styles.shrink, textStyle, style]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={[
+        styles[variant],
+        getScalingStyle(TYPOGRAPHY[variant], maxFontSizeMultiplier),
+        grow ? styles.grow : styles.shrink,
+        textStyle,
+        style,
+      ]}
       {...props}
     >
       {Platform.OS === 'android' && writingDirection && DIRECTION_MARKS[writingDirection]}

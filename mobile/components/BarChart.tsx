@@ -5,6 +5,9 @@ import { useAppearance } from '@/context/AppearanceContext';
 import { formatNumber } from '@/services/format';
 import { DirectionView } from './DirectionView';
 
+/** Leaves room for the value above the tallest bar. */
+const LABEL_HEADROOM = 1.25;
+
 interface BarChartProps {
   /** Tells a screen reader what the chart shows. */
   description: string;
@@ -39,6 +42,9 @@ export function BarChart({
           yKey="value"
           width={width}
           height={height}
+          yDomain={
+            showsValues ? [0, LABEL_HEADROOM * Math.max(1, ...bars.map((bar) => bar.value))] : undefined
+          }
           barRadius={3}
           legend={false}
           showValuesOnTopOfBars={showsValues}

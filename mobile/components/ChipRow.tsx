@@ -12,9 +12,11 @@ interface ChipProps {
   onPress: () => void;
   /** Marks a chip that opens a list of choices. */
   trailingIcon?: IconName;
+  /** `panel` for a chip that lies on a card or a sheet. */
+  surface?: 'card' | 'panel';
 }
 
-export function Chip({ label, isSelected, onPress, trailingIcon }: ChipProps): ReactNode {
+export function Chip({ label, isSelected, onPress, trailingIcon, surface = 'card' }: ChipProps): ReactNode {
   const { colors } = useAppearance();
   const color = isSelected ? 'onAccent' : 'secondary';
   return (
@@ -27,7 +29,7 @@ export function Chip({ label, isSelected, onPress, trailingIcon }: ChipProps): R
         style={[
           styles.chip,
           {
-            backgroundColor: isSelected ? colors.accent : colors.card,
+            backgroundColor: isSelected ? colors.accent : colors[surface],
             borderColor: isSelected ? colors.accent : colors.hairline,
           },
         ]}

@@ -81,6 +81,7 @@ export const GUTTER = 16;
 export const SECTION_GAP = 24;
 export const TOUCH_TARGET = 44;
 export const MAX_CONTENT_WIDTH = 640;
+export const MAX_TEXT_SCALE = 2;
 export const ENTRANCE_MS = 250;
 export const FLOATING_SHADOW = '0 4px 16px rgba(0, 0, 0, 0.3)';
 
@@ -95,6 +96,7 @@ export const TYPOGRAPHY = {
   captionStrong: { fontFamily: FONTS.semiBold, fontSize: 12, lineHeight: 18 },
   body: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 22 },
   label: { fontFamily: FONTS.semiBold, fontSize: 14, lineHeight: 22 },
+  input: { fontFamily: FONTS.regular, fontSize: 16 },
   subtitle: { fontFamily: FONTS.bold, fontSize: 16, lineHeight: 24 },
   title: { fontFamily: FONTS.bold, fontSize: 18, lineHeight: 28 },
   figure: { fontFamily: FONTS.bold, fontSize: 20, lineHeight: 30 },

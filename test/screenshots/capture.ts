@@ -14,20 +14,9 @@ const VARIANTS = [
   { name: 'navy-large-text', colorScheme: 'dark', viewport: PHONE_VIEWPORT, prepare: doubleTextSize },
 ];
 
-/** Runs in the page. A browser has no text-size setting that reaches the app, so this imitates a phone's. */
+/** Runs in the page, and does what the browser's text-size setting does. */
 function doubleTextSize() {
-  const sizes = [...document.querySelectorAll('[dir=auto], [dir=auto] span')].map((element) => {
-    const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-    return { element, fontFamily, fontSize, lineHeight };
-  });
-  for (const { element, fontSize, lineHeight } of sizes.filter(
-    ({ fontFamily }) => fontFamily !== 'ionicons',
-  )) {
-    Object.assign(element.style, {
-      fontSize: `calc(2 * ${fontSize})`,
-      lineHeight: `calc(2 * ${lineHeight})`,
-    });
-  }
+  document.documentElement.style.fontSize = '200%';
 }
 
 /** Saves every variant of what the page shows, and resolves with the problems that the audits find. */

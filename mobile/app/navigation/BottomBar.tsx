@@ -80,5 +80,5 @@ export function BottomBar({ activeTab, onSelect }: BottomBarProps): ReactNode {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   tab: { flex: 1, minHeight: 65, alignItems: 'center', gap: 2 },
-  counter: { position: 'absolute', top: 5, start: '55%' },
+  counter: { position: 'absolute', top: 4, start: '50%', marginStart: 7 },
 });

@@ -72,7 +72,7 @@ export function PickerField<Value extends string>({
           direction="auto"
           numberOfLines={1}
           color={value ? 'text' : 'secondary'}
-          style={styles.value}
+          variant="input"
         >
           {selectedLabel}
         </AppText>
@@ -105,5 +105,4 @@ export function PickerField<Value extends string>({
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', top: 0, bottom: 0, start: 0, end: 0, opacity: 0 },
-  value: { fontSize: 16, lineHeight: 24 },
 });

@@ -14,7 +14,13 @@ export function Suggestions<Values extends FieldValues, Output>({
   return (
     <Row wrap style={styles.row}>
       {suggestions.map((text) => (
-        <Chip key={text} label={text} isSelected={value === text} onPress={() => onChange(text)} />
+        <Chip
+          key={text}
+          surface="panel"
+          label={text}
+          isSelected={value === text}
+          onPress={() => onChange(text)}
+        />
       ))}
     </Row>
   );

@@ -1,11 +1,19 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
-import { FONTS } from '@/constants/theme';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+import { MAX_TEXT_SCALE, TYPOGRAPHY } from '@/constants/theme';
 import { useAppearance } from '@/context/AppearanceContext';
 import { useLocale } from '@/context/LocaleContext';
 import { countCodePoints } from '@midmak/domain/rules/text';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
+import { getScalingStyle } from '../textScaling';
 import { Field, FieldBox, type FieldProps } from './Field';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
@@ -57,6 +65,7 @@ export function TextField({
           autoCapitalize={isCode ? 'none' : undefined}
           placeholderTextColor={colors.secondary}
           cursorColor={colors.accent}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           {...input}
           onFocus={(event) => {
@@ -69,6 +78,7 @@ export function TextField({
           }}
           style={[
             styles.input,
+            getScalingStyle(TYPOGRAPHY.input, MAX_TEXT_SCALE),
             input.multiline && [styles.multiline, { minHeight: 22 + 24 * minLineCount }],
             // Unlike Text, TextInput does not swap left and right in a right-to-left layout.
             {
@@ -106,11 +116,17 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: 46,
     padding: 0,
-    fontFamily: FONTS.regular,
-    fontSize: 16,
+    ...TYPOGRAPHY.input,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { maxHeight: 190, paddingTop: 11, paddingBottom: 11, textAlignVertical: 'top' },
+  multiline: {
+    maxHeight: 190,
+    paddingTop: 11,
+    paddingBottom: 11,
+    textAlignVertical: 'top',
+    // A phone's field grows with its text by itself.
+    ...Platform.select({ web: { fieldSizing: 'content' } as object }),
+  },
   multilineCounter: { alignSelf: 'flex-end', paddingBottom: 8 },
 });

@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
   container: { maxHeight: '94%', justifyContent: 'flex-end' },
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   heading: { paddingStart: GUTTER, paddingEnd: 8, paddingVertical: 12 },
-  content: { gap: 12, paddingHorizontal: GUTTER },
+  content: { gap: 12, paddingBottom: 2, paddingHorizontal: GUTTER },
   footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: GUTTER },
 });

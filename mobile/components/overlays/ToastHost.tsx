@@ -10,7 +10,7 @@ import { Button } from '../Button';
 import { Column, Row } from '../Layout';
 
 /** Below the header, so that the back arrow stays within reach. */
-const TOP_OFFSET = 60;
+const TOP_OFFSET = 76;
 
 function ToastCard({ tone, title, message, action }: ToastContent): ReactNode {
   const { isDark, colors } = useAppearance();
@@ -25,7 +25,11 @@ function ToastCard({ tone, title, message, action }: ToastContent): ReactNode {
       role="alert"
       aria-live="assertive"
       gap={12}
-      style={[styles.toast, { backgroundColor: isDark ? colors.panel : colors.card }]}
+      style={[
+        styles.toast,
+        !action && styles.passive,
+        { backgroundColor: isDark ? colors.panel : colors.card },
+      ]}
     >
       <View style={[styles.edge, { backgroundColor: colors[tone] }]} />
       <Column grow style={styles.text}>
@@ -59,6 +63,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     boxShadow: FLOATING_SHADOW,
   },
+  passive: { pointerEvents: 'none' },
   edge: { width: 4, alignSelf: 'stretch' },
   text: { paddingVertical: 12 },
 });

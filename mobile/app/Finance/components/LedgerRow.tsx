@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/Layout';
 import type { Tone } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { LedgerEntry, LedgerType } from '@midmak/domain/contract/finance';
-import { isNegative } from '@midmak/domain/rules/money';
+import { isPositive } from '@midmak/domain/rules/money';
 import { describeEntry } from '../describeEntry';
 
 const TYPE_ICONS: Record<LedgerType, { name: IconName; tone: Tone }> = {
@@ -35,7 +35,7 @@ export const LedgerRow = memo(function LedgerRow({ entry }: { entry: LedgerEntry
         <Column grow gap={2}>
           <Row wrap gap={4} justify="space-between">
             <AppText variant="label">{describeEntry(t, entry)}</AppText>
-            <AppText variant="label" color={isNegative(entry.amount) ? 'text' : 'green'}>
+            <AppText variant="label" color={isPositive(entry.amount) ? 'green' : 'text'}>
               {formatSignedMoney(entry.amount)}
             </AppText>
           </Row>

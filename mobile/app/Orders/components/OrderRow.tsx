@@ -42,10 +42,16 @@ export const OrderRow = memo(function OrderRow({ order, isSelected, onPress }: O
               <OrderStatusBadge status={order.status} />
             </Row>
           </Row>
-          <AppText numberOfLines={2}>
-            {isolateText(order.buyerName)}
-            <AppText color="secondary">{` · ${isolateText(order.buyerCity)} · ${t('orders.itemCount', { count: order.itemCount })}`}</AppText>
-          </AppText>
+          <Column>
+            <AppText variant="label" direction="auto" numberOfLines={1}>
+              {order.buyerName}
+            </AppText>
+            <AppText
+              variant="caption"
+              color="secondary"
+              numberOfLines={1}
+            >{`${t('orders.itemCount', { count: order.itemCount })} · ${isolateText(order.buyerCity)}`}</AppText>
+          </Column>
           <Row wrap gap={4} justify="space-between">
             {isNew ? (
               <OrderAge createdAt={order.createdAt} />
