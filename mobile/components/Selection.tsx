@@ -10,9 +10,16 @@ interface SelectionSummaryProps {
   count: number;
   isAllSelected: boolean;
   onToggleAll: () => void;
+  /** An action on the selection is running. */
+  isPending?: boolean;
 }
 
-export function SelectionSummary({ count, isAllSelected, onToggleAll }: SelectionSummaryProps): ReactNode {
+export function SelectionSummary({
+  count,
+  isAllSelected,
+  onToggleAll,
+  isPending,
+}: SelectionSummaryProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Row>
@@ -23,6 +30,7 @@ export function SelectionSummary({ count, isAllSelected, onToggleAll }: Selectio
         compact
         variant="text"
         label={t(isAllSelected ? 'common.selectNone' : 'common.selectAll')}
+        isPending={isPending}
         onPress={onToggleAll}
       />
     </Row>

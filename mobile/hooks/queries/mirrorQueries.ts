@@ -9,16 +9,24 @@ import { flattenPages, getPaging, PAGING_OPTIONS, type PagedResource, type Resou
 
 type MirrorKey = readonly [MirrorTable, ...unknown[]];
 
+function isFeedComplete(state: { syncedAt: string | null } | null): boolean {
+  return Boolean(state?.syncedAt);
+}
+
 /** Whether the first sync has finished. Until then, a missing row may simply not have arrived. */
 export function useIsMirrorComplete(): boolean {
-  return useSelectedValue(useSession().feed.state, (state) => Boolean(state?.syncedAt));
+  return useSelectedValue(useSession().feed.state, isFeedComplete);
 }
 
 /** Reports an empty result of an incomplete mirror as loading, or as the error that stopped the sync. */
-function useMirrorResource<Data>(data: Data | undefined, queryError: unknown): Resource<Data> {
+function useMirrorResource<Data>(
+  data: Data | undefined,
+  queryError: unknown,
+  isComplete: boolean,
+): Resource<Data> {
   const { sync } = useSession();
   const isEmpty = Array.isArray(data) ? data.length === 0 : !data;
-  const isWaiting = !useIsMirrorComplete() && isEmpty;
+  const isWaiting = !isComplete && isEmpty;
   const syncError = useSelectedValue(sync.lastError, (error) => (isWaiting ? error : null));
   return { data: isWaiting ? undefined : data, error: queryError ?? syncError, refresh: sync.retryNow };
 }
@@ -27,9 +35,13 @@ export function useMirrorQuery<Data>(
   key: MirrorKey,
   read: (sql: SqlExecutor) => Promise<Data>,
 ): Resource<Data> {
-  const { database } = useSession();
-  const query = useQuery<Data>({ queryKey: [MIRROR_KEY, ...key], queryFn: () => read(database) });
-  return useMirrorResource(query.data, query.error);
+  const { database, feed } = useSession();
+  const { data, error } = useQuery({
+    queryKey: [MIRROR_KEY, ...key],
+    // A result that was read during the first sync stays incomplete until it is read again.
+    queryFn: async () => ({ isComplete: isFeedComplete(feed.state.getValue()), value: await read(database) }),
+  });
+  return useMirrorResource(data?.value, error, data?.isComplete ?? false);
 }
 
 export function useMirrorList<Item extends { id: string }>(
@@ -44,5 +56,5 @@ export function useMirrorList<Item extends { id: string }>(
     select: flattenPages<Item>,
     placeholderData: keepPreviousData,
   });
-  return { ...useMirrorResource(query.data, query.error), ...getPaging(query) };
+  return { ...useMirrorResource(query.data, query.error, useIsMirrorComplete()), ...getPaging(query) };
 }

@@ -44,8 +44,9 @@ export async function openChangeFeed({
       await saveChangePage(sql, page, await readEntries(sql, userId));
       await writeValue(sql, 'feed', nextState);
     });
-    MIRROR_TABLES.filter((table) => page[table].length > 0).forEach(onTableChanged);
+    const endsFirstSync = !page.hasMore && !state.getValue()?.syncedAt;
     state.setValue(nextState);
+    MIRROR_TABLES.filter((table) => endsFirstSync || page[table].length > 0).forEach(onTableChanged);
   }
 
   async function restartFeed(): Promise<void> {

@@ -24,7 +24,7 @@ function endsSelection({ status, rows }: BulkEdit): boolean {
 
 export function BulkActions({ selection }: { selection: ProductSelection }): ReactNode {
   const { t } = useTranslation();
-  const { api, localFiles, sync } = useSession();
+  const { api, localFiles, outbox, sync } = useSession();
   const isOnline = useIsOnline();
   const [openForm, setOpenForm] = useState<'price' | 'photo' | null>(null);
   const [shownEdit, setShownEdit] = useState<BulkEdit | null>(null);
@@ -33,7 +33,7 @@ export function BulkActions({ selection }: { selection: ProductSelection }): Rea
 
   async function previewAction(action: BulkAction): Promise<void> {
     // The server previews its own values, so queued edits go first.
-    await sync.runSync();
+    if (outbox.entries.getValue().length > 0) await sync.runSync();
     setShownEdit(
       await api.callRoute(
         'previewBulkEdit',
@@ -59,6 +59,7 @@ export function BulkActions({ selection }: { selection: ProductSelection }): Rea
     const [photoId] = await localFiles.uploadFiles(files, 'product');
     if (photoId) await previewAction({ kind: 'add_photo', photoId });
   });
+  const isPreviewing = statusPreview.isPending || photoPreview.isPending;
 
   return (
     <>
@@ -66,11 +67,10 @@ export function BulkActions({ selection }: { selection: ProductSelection }): Rea
         count={selection.selectedCount}
         isAllSelected={selection.isAllSelected}
         onToggleAll={selection.toggleAll}
+        isPending={isPreviewing}
       />
       <Shortcuts
-        disabled={
-          !isOnline || selection.selectedCount === 0 || statusPreview.isPending || photoPreview.isPending
-        }
+        disabled={!isOnline || selection.selectedCount === 0 || isPreviewing}
         shortcuts={[
           { icon: 'pricetags', label: t('bulk.prices'), onPress: () => setOpenForm('price') },
           { icon: 'eye', label: t('bulk.publish'), onPress: () => statusPreview.run({ kind: 'publish' }) },

@@ -65,6 +65,9 @@ export function getFormValues(
   product: ProductState | null,
   warehouses: readonly WarehouseState[],
 ): ProductFormValues {
+  // A line can reach the mirror before its warehouse does. Left out of the form, it would be saved as unlinked.
+  const linkedIds = product?.stockLines.map((line) => line.warehouseId) ?? [];
+  const warehouseIds = [...warehouses.map(({ id }) => id), ...linkedIds];
   return {
     nameAr: product?.nameAr ?? '',
     nameEn: product?.nameEn ?? '',
@@ -77,7 +80,7 @@ export function getFormValues(
     photoIds: product?.photoIds ?? [],
     isPublished: null,
     stockLines: Object.fromEntries(
-      warehouses.map(({ id }) => [id, getLineValues(product ? findStockLine(product, id) : undefined)]),
+      warehouseIds.map((id) => [id, getLineValues(product ? findStockLine(product, id) : undefined)]),
     ),
   };
 }

@@ -17,7 +17,11 @@ import type { Attachment, TicketMessage } from '@midmak/domain/contract/tickets'
 
 function ImageAttachment({ id }: Attachment): ReactNode {
   const { t } = useTranslation();
-  return <ZoomablePhoto uri={useSignedUrl(id)} label={t('support.photo')} size={120} />;
+  return (
+    <View>
+      <ZoomablePhoto uri={useSignedUrl(id)} label={t('support.photo')} size={120} />
+    </View>
+  );
 }
 
 function FileAttachment({ id, fileName }: Attachment): ReactNode {
