@@ -15,7 +15,7 @@ export interface ImportSettings {
 }
 
 /** The column of each target, which is an import field or a warehouse id. null is the choice "no column". */
-export type ColumnMatch = Map<string, Column | null>;
+type ColumnMatch = Map<string, Column | null>;
 
 function assertWarehousesExist({ options, warehouses }: ImportSettings): void {
   const isKnown = (id: string): boolean => warehouses.some((warehouse) => warehouse.id === id);

@@ -24,7 +24,7 @@ const { shape: schemas } = productFieldsInput;
 const categorySchema = schemas.category.nullable();
 
 /** A field is undefined where its column is missing, or its cell is blank or invalid. */
-export interface RowFields extends Partial<Omit<ProductFields, 'category' | 'sku' | 'photoIds' | 'status'>> {
+interface RowFields extends Partial<Omit<ProductFields, 'category' | 'sku' | 'photoIds' | 'status'>> {
   /** null stands for a category that is not one of ours. */
   category?: Category | null;
 }
