@@ -1,6 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('@midmak/mobile/scripts/createMetroConfig');
 
-const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('wasm');
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useMemo, type ComponentProps, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme, PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { DirectionView } from '@/components/DirectionView';
 import type { IconName } from '@/components/Icon';
@@ -18,12 +18,13 @@ const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
   icon: ({ name, color, size }) => <Ionicons name={name as IconName} color={color} size={size} aria-hidden />,
 };
 
-function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
+/** Paper's Babel plugin has no mapping for its other themes: importing one would bundle all of Paper. */
+function createPaperTheme({ isDark, colors }: Theme): typeof DefaultTheme {
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: isDark,
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: colors.accent,
       onPrimary: colors.onAccent,
       background: colors.page,

@@ -1,0 +1,14 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+/** Paper optionally requires this 1.3 MB icon font. The app gives it Ionicons instead. */
+const UNUSED_ICON_FONT = /@expo[\\/]vector-icons[\\/]MaterialCommunityIcons\.js$/;
+
+function createMetroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  // In a browser, expo-sqlite loads SQLite as WebAssembly.
+  config.resolver.assetExts.push('wasm');
+  config.resolver.blockList = [config.resolver.blockList, UNUSED_ICON_FONT].flat();
+  return config;
+}
+
+module.exports = { createMetroConfig };
