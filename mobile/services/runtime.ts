@@ -1,7 +1,7 @@
 import { createHttpClient } from './api/httpClient';
 import type { AppServices } from './appServices';
 import { readValue, writeValue, type Preferences } from './database/keyValues';
-import { createLocalDatabase, type SqliteDriver } from './database/localDatabase';
+import { CONNECTION_SETTINGS, createLocalDatabase, type SqliteDriver } from './database/localDatabase';
 import { migrateLocalDatabase } from './database/migrations';
 import { createObservable, type Observable } from './observable';
 import { ANONYMOUS_USER_ID, loadDrafts, type Drafts } from './offline/drafts';
@@ -19,6 +19,7 @@ export interface Runtime extends SessionEnvironment {
 }
 
 export async function startRuntime(services: AppServices, driver: SqliteDriver): Promise<Runtime> {
+  await driver.execAsync(CONNECTION_SETTINGS);
   const database = createLocalDatabase(driver);
   await migrateLocalDatabase(database);
 

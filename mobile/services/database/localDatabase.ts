@@ -1,5 +1,9 @@
 import { createTaskQueue } from '../taskQueue';
 
+/** With a write-ahead log, one flush makes a commit durable. The cache, in KiB, holds a large catalogue's indexes. */
+export const CONNECTION_SETTINGS =
+  'pragma journal_mode = wal; pragma synchronous = full; pragma cache_size = -32000';
+
 export type SqlValue = string | number | null;
 
 /** The part of expo-sqlite's database that the app uses. */

@@ -35,5 +35,8 @@ export const openDatabase: AppServices['openDatabase'] = async (options) => {
   });
   // Asks the browser not to evict the outbox when the disk runs low.
   void navigator.storage.persist();
-  return openDatabaseAsync(DATABASE_NAME);
+  const database = await openDatabaseAsync(DATABASE_NAME);
+  // A browser's file system has no shared memory, which the write-ahead log needs unless the lock is exclusive.
+  await database.execAsync('pragma locking_mode = exclusive');
+  return database;
 };

@@ -1,6 +1,7 @@
 import { QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import type { Page } from '@midmak/domain/contract/route';
-import type { SqlExecutor } from '../database/localDatabase';
+import type { SqlExecutor, SqlValue } from '../database/localDatabase';
+import { replaceRows } from '../database/rows';
 import type { MirrorTable } from './changeFeed';
 import type { LocalProduct } from './edits';
 
@@ -11,6 +12,7 @@ export const PRODUCT_LIST_KEY = [MIRROR_KEY, 'products', 'list'] as const;
 
 const MAX_PERSISTED_QUERIES = 200;
 const SERVER_STALE_TIME_MS = 60_000;
+const SAVE_DELAY_MS = 100;
 
 function createQueryClient(): QueryClient {
   const queryClient = new QueryClient({
@@ -23,6 +25,24 @@ function createQueryClient(): QueryClient {
   queryClient.setQueryDefaults([SERVER_KEY], { staleTime: SERVER_STALE_TIME_MS, gcTime: Infinity });
   queryClient.setQueryDefaults([MIRROR_KEY], { staleTime: Infinity, gcTime: 0 });
   return queryClient;
+}
+
+/** Responses arrive in bursts. Saving a burst in one statement keeps the database free for the screens' reads. */
+function persistResponses(sql: SqlExecutor, queryClient: QueryClient): void {
+  const unsavedRows = new Map<string, SqlValue[]>();
+
+  function saveRows(): void {
+    // A response is already shown, and an unsaved one is fetched again at the next start.
+    replaceRows(sql, 'query_cache', [...unsavedRows.values()]).catch(() => undefined);
+    unsavedRows.clear();
+  }
+
+  queryClient.getQueryCache().subscribe((event) => {
+    const { queryKey, queryHash, state } = event.query;
+    if (event.type !== 'updated' || event.action.type !== 'success' || queryKey[0] !== SERVER_KEY) return;
+    if (unsavedRows.size === 0) setTimeout(saveRows, SAVE_DELAY_MS);
+    unsavedRows.set(queryHash, [queryHash, state.dataUpdatedAt, JSON.stringify(state.data)]);
+  });
 }
 
 /** A query client that starts with the server responses saved in SQLite, and saves each new one. */
@@ -41,13 +61,7 @@ export async function restoreQueryClient(sql: SqlExecutor): Promise<QueryClient>
   if (newestSurplusRow)
     await sql.runAsync('delete from query_cache where updated_at <= ?', [newestSurplusRow.updated_at]);
 
-  queryClient.getQueryCache().subscribe((event) => {
-    const { queryKey, queryHash, state } = event.query;
-    if (event.type !== 'updated' || event.action.type !== 'success' || queryKey[0] !== SERVER_KEY) return;
-    const row = [queryHash, state.dataUpdatedAt, JSON.stringify(state.data)];
-    // The response is already shown, and an unsaved one is fetched again at the next start.
-    sql.runAsync('insert or replace into query_cache values (?, ?, ?)', row).catch(() => undefined);
-  });
+  persistResponses(sql, queryClient);
   return queryClient;
 }
 
