@@ -1,0 +1,57 @@
+import { readProduct } from '../support/actions';
+import { createProduct, createStockedProduct } from '../support/factories';
+import { expect, test } from './fixtures';
+import { fillFields, getAlert, openScreen, pressButtons } from './steps';
+
+async function fillNewWarehouse(app, seller) {
+  await app.signIn(seller.credentials);
+  await pressButtons(app, 'warehouses.add');
+  await fillFields(app, { 'warehouses.name': 'السلي' });
+}
+
+test('a 422 shows at its field', async ({ app, seller }) => {
+  await createProduct(seller, { sku: 'CEM-50' });
+  const product = await createStockedProduct(seller);
+  await openScreen(app, seller, `/products/${product.id}`);
+  await fillFields(app, { 'productFields.sku': 'cem-50' });
+  await pressButtons(app, 'common.save');
+
+  await expect(getAlert(app, app.t('errors.sku_taken'))).toBeInViewport();
+  await expect(app.getField(app.t('productFields.sku'))).toHaveAttribute('aria-invalid', 'true');
+  expect(await readProduct(seller, product)).toEqual(product);
+});
+
+test('a lost response keeps the form, and Retry saves it once', async ({ app, page, seller }) => {
+  await fillNewWarehouse(app, seller);
+  await page.route('**/api/warehouses', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await pressButtons(app, 'common.save');
+  await expect(getAlert(app, app.t('errors.network'))).toBeVisible();
+  await expect(app.getField(app.t('warehouses.name'))).toHaveValue('السلي');
+  await pressButtons(app, 'common.retry');
+
+  await expect(app.getField(app.t('warehouses.name'))).toBeHidden();
+  expect(await seller.listAll('listWarehouses')).toMatchObject([{ name: 'السلي' }]);
+});
+
+test('an expired access token is refreshed once', async ({ app, page, server, seller }) => {
+  await fillNewWarehouse(app, seller);
+  const requestUrls = [];
+  page.on('request', (request) => requestUrls.push(request.url()));
+  server.clock.advanceBy({ hours: 1 });
+  await pressButtons(app, 'common.save');
+
+  await expect(app.getField(app.t('warehouses.name'))).toBeHidden();
+  expect(requestUrls.filter((url) => url.endsWith('/auth/refresh'))).toHaveLength(1);
+  expect(await seller.listAll('listWarehouses')).toMatchObject([{ name: 'السلي' }]);
+});
+
+test('a denied camera permission shows a hint', async ({ app, context, seller }) => {
+  // Permissions that are not listed are denied.
+  await context.grantPermissions([]);
+  await app.signIn(seller.credentials);
+  await pressButtons(app, 'products.add');
+  await app.getText(app.t('media.addPhoto')).click();
+  await pressButtons(app, 'media.takePhoto');
+
+  await expect(app.getText(app.t('media.denied.camera'))).toBeVisible();
+});
