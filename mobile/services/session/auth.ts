@@ -65,18 +65,19 @@ export async function restoreAuth(environment: SessionEnvironment): Promise<Auth
     session.setValue(null);
   }
 
-  async function startSession(account: Account, tokens: Tokens | null): Promise<void> {
+  async function startSession(account: Account, tokens: Tokens | null): Promise<UserSession> {
     const onExpired = (): void => void enqueueTask(() => expireSession(openedSession));
     const openedSession = await openUserSession(environment, { account, tokens, onExpired });
     session.setValue(openedSession);
     hasExpired.setValue(false);
+    return openedSession;
   }
 
   /** A database that was copied from another phone comes without its tokens, and must not open the store. */
   async function restoreSession(account: Account): Promise<void> {
     const tokens = await tokenStore.loadTokens();
-    await startSession(account, tokens);
-    if (!tokens && !cookie) await expireSession();
+    const restoredSession = await startSession(account, tokens);
+    if (!tokens && !cookie) await expireSession(restoredSession);
   }
 
   await deleteUnreferencedFiles(database, fileStore);
