@@ -2,6 +2,7 @@ import { DarkTheme, NavigationContainer, type Theme as NavigationTheme } from '@
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
+import { OverlayBackground } from '@/components/overlays/OverlayBackground';
 import type { Theme } from '@/constants/theme';
 import { useAppearance } from '@/context/AppearanceContext';
 import { useLocale } from '@/context/LocaleContext';
@@ -55,10 +56,12 @@ function AppStack({ initialRouteName, overlay, children }: PropsWithChildren<App
     >
       {/* Sheets render in this host, so that they have the session and navigation. */}
       <Portal.Host>
-        <Stack.Navigator initialRouteName={initialRouteName} screenOptions={SCREEN_OPTIONS}>
-          {children}
-          <Stack.Screen name="SetPassword" component={SetPasswordScreen} />
-        </Stack.Navigator>
+        <OverlayBackground>
+          <Stack.Navigator initialRouteName={initialRouteName} screenOptions={SCREEN_OPTIONS}>
+            {children}
+            <Stack.Screen name="SetPassword" component={SetPasswordScreen} />
+          </Stack.Navigator>
+        </OverlayBackground>
         {overlay}
       </Portal.Host>
     </NavigationContainer>

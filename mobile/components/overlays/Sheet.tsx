@@ -8,6 +8,7 @@ import { useBottomInset, useFocusedInputScroll } from '@/hooks/useKeyboard';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
+import { useSheetRegistration } from './OverlayBackground';
 import { SlideIn } from './SlideIn';
 
 export interface SheetProps {
@@ -30,6 +31,7 @@ export function Sheet({
   const paddingBottom = useBottomInset() + GUTTER;
   const scrollView = useRef<ScrollView>(null);
   useFocusedInputScroll(() => scrollView.current);
+  useSheetRegistration();
 
   return (
     <Portal>
