@@ -14,7 +14,7 @@ import { readSettings } from './settings';
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
-interface ServeOptions extends Pick<Services, 'getNow'> {
+interface ServeOptions extends Pick<Services, 'getNow' | 'pushSender'> {
   webAppDirectory?: string;
 }
 
@@ -24,7 +24,7 @@ function waitForStopSignal(): Promise<unknown> {
 }
 
 /** Runs one instance with the settings of the environment, until SIGTERM or SIGINT. */
-export async function serve({ getNow, webAppDirectory }: ServeOptions): Promise<void> {
+export async function serve({ getNow, pushSender, webAppDirectory }: ServeOptions): Promise<void> {
   const settings = readSettings(process.env);
   const logger = createJsonLogger('info');
   if (settings.publicUrl.startsWith('https:') && settings.trustedProxyCount === 0) {
@@ -39,6 +39,7 @@ export async function serve({ getNow, webAppDirectory }: ServeOptions): Promise<
     webAppDirectory,
     services: {
       getNow,
+      pushSender,
       mailer: createSmtpMailer(settings.smtpUrl, settings.mailFrom),
       fileStore: createDiskFileStore(settings.filesDirectory),
       logger,
