@@ -8,6 +8,7 @@ import { useIsMounted } from '@/hooks/useIsMounted';
 import { hasErrorCode } from '@/services/api/errors';
 import { describeError } from '@/services/errorText';
 import { showToast } from '@/services/feedback';
+import type { EditOutcome } from '@/services/offline/submitEdit';
 import { ApiError } from '@midmak/domain/contract/errors';
 import { quantityField } from '@midmak/domain/contract/fields';
 import type { ProductState, StockLine } from '@midmak/domain/contract/products';
@@ -46,22 +47,25 @@ export function useQuantityEdit(product: ProductState, line: StockLine): Quantit
   const shownQuantity = savingQuantity ?? line.quantity;
   if (savingQuantity === line.quantity) setSavingQuantity(undefined);
 
+  async function saveQuantity(quantity: number, expectedQuantity: number): Promise<void> {
+    const input = { productId: product.id, warehouseId: line.warehouseId, quantity, expectedQuantity };
+    let outcome: EditOutcome | undefined;
+    setSavingQuantity(quantity);
+    try {
+      outcome = await submitEdit(product, { route: 'setStockLine', input }, { draftKey });
+    } finally {
+      // `line` is yet to be read again. A tap on its old quantity would conflict with her own queued edit.
+      if (outcome !== 'queued') setSavingQuantity((current) => (current === quantity ? undefined : current));
+    }
+  }
+
   async function commit(): Promise<void> {
     const typed = drafts.getDraft<QuantityDraft>(draftKey);
     if (!typed) return;
     try {
       const quantity = parseInput(schema, typed.text);
-      if (quantity === typed.seenQuantity) return setDraft(undefined);
-      setSavingQuantity(quantity);
-      const input = {
-        productId: product.id,
-        warehouseId: line.warehouseId,
-        quantity,
-        expectedQuantity: typed.seenQuantity,
-      };
-      await submitEdit(product, { route: 'setStockLine', input }, { draftKey }).finally(() =>
-        setSavingQuantity((current) => (current === quantity ? undefined : current)),
-      );
+      if (quantity === typed.seenQuantity) setDraft(undefined);
+      else await saveQuantity(quantity, typed.seenQuantity);
     } catch (failure) {
       if (hasErrorCode(failure, 'unauthorized')) return;
       if (failure instanceof ApiError && isMounted())
