@@ -44,7 +44,7 @@ export function ImportExportScreen({ navigation }: ScreenProps<'ImportExport'>):
           />
         )}
         {state.step === 'columns' && <ColumnsStep sheet={state.sheet} flow={flow} />}
-        {state.step === 'preview' && <PreviewStep preview={state.sheet.preview} />}
+        {state.step === 'preview' && <PreviewStep {...state.sheet} />}
         {state.step === 'done' && <ResultStep result={state.result} />}
       </ScrollBody>
     </Screen>

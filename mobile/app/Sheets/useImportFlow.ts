@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useRuntime } from '@/context/RuntimeContext';
 import { useSession } from '@/context/SessionContext';
 import { useCatalogueWrite } from '@/hooks/queries/products';
-import { useWarehouses } from '@/hooks/queries/warehouses';
 import { useAction, type Action } from '@/hooks/useAction';
 import { isRejection } from '@/services/api/errors';
 import { pickDocument, type PickedDocument } from '@/services/device/media';
+import { listWarehouses } from '@/services/offline/mirrorReads';
 import { createFieldError } from '@midmak/domain/contract/errors';
 import type { ImportOptions, ImportPreview, ImportResult } from '@midmak/domain/contract/imports';
 import { LIMITS } from '@midmak/domain/contract/limits';
@@ -42,10 +42,9 @@ export interface ImportFlow {
 }
 
 export function useImportFlow(): ImportFlow {
-  const { api } = useSession();
+  const { api, database } = useSession();
   const { fileStore } = useRuntime().services;
   const applyImport = useCatalogueWrite('applyImport');
-  const activeWarehouses = useWarehouses().data?.filter((warehouse) => warehouse.active) ?? [];
   const [state, setState] = useState<ImportState>({ step: 'file' });
   const [uploadProgress, setUploadProgress] = useState<number | null>(null);
 
@@ -74,8 +73,10 @@ export function useImportFlow(): ImportFlow {
   const pickFile = useAction(async () => {
     // Phones report many different types for a CSV file, so the server judges it by its content.
     const document = await pickDocument('*/*');
+    if (!document) return;
+    const activeWarehouses = (await listWarehouses(database)).filter((warehouse) => warehouse.active);
     const warehouseId = activeWarehouses.length === 1 ? activeWarehouses[0]?.id : undefined;
-    if (document) await readFile.run(document, { warehouseId }, 'columns');
+    await readFile.run(document, { warehouseId }, 'columns');
   });
 
   const apply = useAction(async (id: string) =>

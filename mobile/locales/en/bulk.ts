@@ -57,6 +57,7 @@ export const bulk = {
     invalid: 'Problems',
     row: 'Row {{row}}',
     quantitiesLeftOut: 'The quantities are left out, because no warehouse is chosen.',
+    noWarehouse: 'New products need a warehouse before they can be published. Choose one under Columns.',
     previewHint: 'Nothing changes until you apply. Rows with a problem are left out.',
     problems: 'Rows with a problem',
     samples: 'What will change',

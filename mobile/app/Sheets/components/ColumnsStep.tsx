@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
 import { Section, SectionCard } from '@/components/Card';
-import type { FieldProps } from '@/components/form/Field';
 import { PickerField } from '@/components/form/PickerField';
 import { Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
@@ -14,28 +15,22 @@ import { IMPORT_FIELDS, type ImportOptions } from '@midmak/domain/contract/impor
 import { CATEGORIES, UNITS } from '@midmak/domain/contract/products';
 import { splitIntoChunks } from '@midmak/domain/rules/collections';
 import type { ImportFlow, ParsedSheet } from '../useImportFlow';
+import { OptionalPicker } from './OptionalPicker';
 
-interface OptionalPickerProps<Value> extends FieldProps {
-  noneLabel: string;
-  options: Option<Value>[];
-  value: Value | null | undefined;
-  onChange: (value: Value | undefined) => void;
-}
-
-function OptionalPicker<Value extends string>({
-  noneLabel,
-  options,
-  value,
-  onChange,
-  ...field
-}: OptionalPickerProps<Value>): ReactNode {
+function AddWarehouse(): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
   return (
-    <PickerField<Value | ''>
-      {...field}
-      options={[{ value: '', label: noneLabel }, ...options]}
-      value={value ?? ''}
-      onChange={(selected) => onChange(selected || undefined)}
-    />
+    <>
+      <AppText color="secondary">{t('products.noWarehouseHint')}</AppText>
+      <Button
+        compact
+        variant="secondary"
+        icon="add"
+        label={t('warehouses.add')}
+        onPress={() => navigate('NewWarehouse')}
+      />
+    </>
   );
 }
 
@@ -87,6 +82,20 @@ export function ColumnsStep({ sheet, flow }: { sheet: ParsedSheet; flow: ImportF
           })}
         />
       )}
+      <SectionCard>
+        {warehouses.length > 0 ? (
+          <OptionalPicker
+            label={t('warehouses.warehouse')}
+            hint={t('sheets.warehouseHint')}
+            noneLabel={t('common.noValue')}
+            options={warehouses.map(({ id, name }) => ({ value: id, label: name }))}
+            value={options.warehouseId}
+            onChange={(warehouseId) => changeOptions({ warehouseId })}
+          />
+        ) : (
+          <AddWarehouse />
+        )}
+      </SectionCard>
       <Section icon="grid" title={t('sheets.matchColumns')}>
         <AppText variant="caption" color="secondary">
           {t('sheets.headingRow', { row: preview.headingRow })}
@@ -130,14 +139,6 @@ export function ColumnsStep({ sheet, flow }: { sheet: ParsedSheet; flow: ImportF
       </Section>
       {warehouses.length > 0 && (
         <Section icon="layers" title={t('stock.title')}>
-          <OptionalPicker
-            label={t('warehouses.warehouse')}
-            hint={t('sheets.warehouseHint')}
-            noneLabel={t('common.noValue')}
-            options={warehouses.map(({ id, name }) => ({ value: id, label: name }))}
-            value={options.warehouseId}
-            onChange={(warehouseId) => changeOptions({ warehouseId })}
-          />
           {warehouses.map(({ id, name }) => (
             <OptionalPicker
               key={id}

@@ -16,12 +16,12 @@ import { describeValueError } from '@/services/errorText';
 import { formatNumber, isolateLtr } from '@/services/format';
 import type {
   ImportCounts,
-  ImportPreview,
   ImportProblem,
   ImportResult,
   ImportSample,
   ValueChange,
 } from '@midmak/domain/contract/imports';
+import type { ParsedSheet } from '../useImportFlow';
 
 function Counts({ counts }: { counts: ImportCounts }): ReactNode {
   const { t } = useTranslation();
@@ -68,6 +68,8 @@ function SampleCard({ sample }: { sample: ImportSample }): ReactNode {
   const { getProductName } = useFormatter();
   const formatField = useFieldFormatter();
   const getWarehouseName = useWarehouseName();
+  // A new product's name is already the card's title.
+  const changes = sample.changes.filter(({ path }) => sample.kind === 'update' || path !== 'nameAr');
 
   function formatValue({ path }: ValueChange, value: string | null): string {
     if (path === 'quantity') return formatNumber(value ?? 0);
@@ -89,7 +91,7 @@ function SampleCard({ sample }: { sample: ImportSample }): ReactNode {
         </Column>
         <Badge tone={sample.kind === 'create' ? 'green' : 'blue'} label={t(`sheets.kind.${sample.kind}`)} />
       </Row>
-      {sample.changes.map((change, index) => (
+      {changes.map((change, index) => (
         <ChangeLine
           key={index}
           label={
@@ -103,13 +105,16 @@ function SampleCard({ sample }: { sample: ImportSample }): ReactNode {
   );
 }
 
-export function PreviewStep({ preview }: { preview: ImportPreview }): ReactNode {
+export function PreviewStep({ preview, options }: ParsedSheet): ReactNode {
   const { t } = useTranslation();
   const { counts, samples } = preview;
+  const linksWarehouse =
+    Boolean(options.warehouseId) || Object.values(preview.warehouseColumns).some(Boolean);
   return (
     <>
       <Column gap={12}>
         <Counts counts={counts} />
+        {counts.create > 0 && !linksWarehouse && <Notice tone="amber" message={t('sheets.noWarehouse')} />}
         {preview.quantitiesLeftOut && <Notice tone="amber" message={t('sheets.quantitiesLeftOut')} />}
         <AppText variant="caption" color="secondary">
           {t('sheets.previewHint')}
