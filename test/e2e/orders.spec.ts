@@ -124,6 +124,6 @@ test('the delivery note groups items by warehouse and prints markup as text', as
   await pressButtons(app, 'orders.printNote');
 
   const note = getPrintedDocument(app);
-  await expect(note.locator('h2')).toHaveText([/Sulay yard/, /Kharj yard/]);
+  await expect(note.locator('thead')).toHaveText([/Sulay yard/, /Kharj yard/]);
   await expect(note).toContainText('<b>Sons</b> & Co');
 });

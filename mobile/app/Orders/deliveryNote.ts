@@ -10,6 +10,10 @@ function renderLabel(key: ParseKeys): Markup {
   return html`${i18n.t(key, { lng: 'ar' })}<small><bdi>${i18n.t(key, { lng: 'en' })}</bdi></small>`;
 }
 
+function joinLanguages(key: ParseKeys): string {
+  return `${i18n.t(key, { lng: 'ar' })} / ${i18n.t(key, { lng: 'en' })}`;
+}
+
 function renderDetail(key: ParseKeys, value: string | null, direction = 'auto'): Markup | null {
   return value
     ? html`<tr>
@@ -31,32 +35,36 @@ function renderItem(item: OrderItem, index: number): Markup {
   </tr>`;
 }
 
-function renderWarehouse(items: OrderItem[]): Markup {
-  return html`<h2>
-      ${i18n.t('warehouses.warehouse', { lng: 'ar' })} / ${i18n.t('warehouses.warehouse', { lng: 'en' })}:
-      <bdi>${items[0]?.warehouseName}</bdi>
-    </h2>
-    <table>
-      <colgroup>
-        <col width="6%" />
-        <col width="46%" />
-        <col width="22%" />
-        <col width="13%" />
-        <col width="13%" />
-      </colgroup>
-      <thead>
-        <tr>
-          <th>#</th>
-          <th>${renderLabel('deliveryNote.item')}</th>
-          <th>${renderLabel('productFields.sku')}</th>
-          <th>${renderLabel('productFields.quantity')}</th>
-          <th>${renderLabel('productFields.unit')}</th>
-        </tr>
-      </thead>
-      <tbody>
-        ${items.map(renderItem)}
-      </tbody>
-    </table>`;
+/** The warehouse and the order number are in the table's head, which repeats on each page. */
+function renderWarehouse(order: OrderDetail, warehouseId: string): Markup {
+  const items = order.items.filter((item) => item.warehouseId === warehouseId);
+  return html`<table>
+    <colgroup>
+      <col width="6%" />
+      <col width="46%" />
+      <col width="22%" />
+      <col width="13%" />
+      <col width="13%" />
+    </colgroup>
+    <thead>
+      <tr>
+        <th class="title" colspan="3">
+          ${joinLanguages('warehouses.warehouse')}: <bdi>${items[0]?.warehouseName}</bdi>
+        </th>
+        <th class="title end" colspan="2"><bdi dir="ltr">#${order.number}</bdi></th>
+      </tr>
+      <tr>
+        <th>#</th>
+        <th>${renderLabel('deliveryNote.item')}</th>
+        <th>${renderLabel('productFields.sku')}</th>
+        <th>${renderLabel('productFields.quantity')}</th>
+        <th>${renderLabel('productFields.unit')}</th>
+      </tr>
+    </thead>
+    <tbody>
+      ${items.map(renderItem)}
+    </tbody>
+  </table>`;
 }
 
 /** An A4 page in both languages for the driver, with the items grouped by warehouse and no prices. */
@@ -74,7 +82,7 @@ export function renderDeliveryNote(store: Store, order: OrderDetail): string {
           <h1><bdi>${store.name}</bdi></h1>
           <p><bdi>${store.city}</bdi></p>
           <p>
-            ${i18n.t('store.crShort', { lng: 'ar' })} / ${i18n.t('store.crShort', { lng: 'en' })}:
+            ${joinLanguages('store.crShort')}:
             <bdi>${store.crNumber}</bdi>
           </p>
         </div>
@@ -90,7 +98,7 @@ export function renderDeliveryNote(store: Store, order: OrderDetail): string {
         ${renderDetail('common.city', order.buyerCity)} ${renderDetail('orders.address', order.addressText)}
         ${renderDetail('orders.buyerNote', order.note)}
       </table>
-      ${warehouseIds.map((id) => renderWarehouse(order.items.filter((item) => item.warehouseId === id)))}
+      ${warehouseIds.map((id) => renderWarehouse(order, id))}
       <div class="signatures">${signatures}</div>`,
   );
 }
