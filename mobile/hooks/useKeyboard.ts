@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Keyboard, Platform, TextInput, type ScrollView } from 'react-native';
+import { Keyboard, Platform, TextInput, type HostInstance, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** Room for the label above an input, or for the error below it. */
@@ -25,9 +25,15 @@ export function useBottomInset(): number {
   return useIsKeyboardVisible() ? 0 : bottom;
 }
 
-function scrollToFocusedInput(scrollView: ScrollView): void {
+function getFocusedInput(): HostInstance | null {
+  // react-native-web has no `currentlyFocusedInput`.
+  if (Platform.OS === 'web') return document.activeElement as HostInstance | null;
+  return TextInput.State.currentlyFocusedInput();
+}
+
+export function scrollToFocusedInput(scrollView: ScrollView): void {
   const viewport = scrollView.getNativeScrollRef();
-  const input = TextInput.State.currentlyFocusedInput();
+  const input = getFocusedInput();
   if (!input || !viewport?.contains(input)) return;
 
   const inputRect = input.getBoundingClientRect();

@@ -37,7 +37,7 @@ export function FormScreen({
         </>
       }
     >
-      <ScrollBody>
+      <ScrollBody isSubmitting={form.isPending}>
         {form.isRestored && <Notice icon="time-outline" message={t('form.restored')} />}
         {children}
       </ScrollBody>

@@ -1,21 +1,27 @@
-import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { GUTTER, SECTION_GAP } from '@/constants/theme';
-import { useFocusedInputScroll } from '@/hooks/useKeyboard';
+import { scrollToFocusedInput, useFocusedInputScroll } from '@/hooks/useKeyboard';
 import { PullToRefresh } from './Refresh';
 
 interface ScrollBodyProps {
   gap?: number;
   onRefresh?: () => Promise<unknown>;
+  /** A failed submission focuses an invalid input. The error below it is then scrolled into view. */
+  isSubmitting?: boolean;
 }
 
 export function ScrollBody({
   gap = SECTION_GAP,
   onRefresh,
+  isSubmitting,
   children,
 }: PropsWithChildren<ScrollBodyProps>): ReactNode {
   const scrollView = useRef<ScrollView>(null);
   useFocusedInputScroll(() => scrollView.current);
+  useEffect(() => {
+    if (isSubmitting === false && scrollView.current) scrollToFocusedInput(scrollView.current);
+  }, [isSubmitting]);
   return (
     <ScrollView
       ref={scrollView}
