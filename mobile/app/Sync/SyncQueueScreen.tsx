@@ -13,7 +13,11 @@ import { EntryCard } from './components/EntryCard';
 export function SyncQueueScreen(): ReactNode {
   const { t } = useTranslation();
   const { sync } = useSession();
-  const syncNow = useAction(sync.retryNow);
+  const syncNow = useAction(async () => {
+    await sync.retryNow();
+    const error = sync.lastError.getValue();
+    if (error) throw error;
+  });
   const entries = useOutboxEntries();
   const failedProductIds = new Set(entries.filter((entry) => entry.error).map((entry) => entry.product.id));
   const rows = entries.map((entry) => ({ id: String(entry.sequence), entry }));

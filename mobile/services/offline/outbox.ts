@@ -26,8 +26,8 @@ export interface Outbox {
   /** Reads the entries, and applies them to the mirror. */
   loadEntries(): Promise<void>;
   /**
-   * Resolves with the new entry's idempotency key. An edit of a product with a rejected entry is instead
-   * merged into that entry, which is then sent again, and the result is null.
+   * Resolves with the new entry's idempotency key, or null if there is no new entry: an edit that follows a
+   * rejected one is merged into it and sent again, and a deletion cancels a product that the server never had.
    */
   addEdit(product: ProductLabel, edit: Edit, extraWrite?: ExtraWrite): Promise<string | null>;
   /** For a rejected entry. The replacement is other input, so it gets a new idempotency key. */
@@ -121,13 +121,16 @@ export function createOutbox({ database, userId, createId, onProductsChanged }: 
       changeEntries(product.id, async (sql, productEntries) => {
         await extraWrite?.(sql);
         const [firstEntry] = productEntries;
-        if (!firstEntry?.error || !isCorrectable(firstEntry.edit))
-          return insertEdit(sql, product, edit, null);
-        // The server never had this product, so there is nothing to send.
-        if (firstEntry.edit.route === 'createProduct' && edit.route === 'deleteProduct')
+        const isOnlyLocal = firstEntry?.edit.route === 'createProduct' && !firstEntry.isSent;
+        if (isOnlyLocal && edit.route === 'deleteProduct') {
           await deleteEntries(sql, productEntries);
-        else await mergeEntries(sql, productEntries, { ...firstEntry, product, error: null }, [edit]);
-        return null;
+          return null;
+        }
+        if (firstEntry?.error && isCorrectable(firstEntry.edit)) {
+          await mergeEntries(sql, productEntries, { ...firstEntry, product, error: null }, [edit]);
+          return null;
+        }
+        return insertEdit(sql, product, edit, null);
       }),
 
     replaceEdit: (entry, edit, error) =>

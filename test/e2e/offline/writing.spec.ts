@@ -1,5 +1,6 @@
 import { orderProduct, readProduct, updateProduct } from '../../support/actions';
 import { createImage, createProduct } from '../../support/factories';
+import { chooseFile } from '../steps';
 import { expect, openEditor, openMenuItem, saveField, test } from './fixtures';
 
 function expectOnServer(seller, product, fields) {
@@ -149,7 +150,7 @@ test("a new product's photos survive a reload, and sync with it", async ({
   seller,
   product,
 }) => {
-  const { t, page } = app;
+  const { t } = app;
   await app.signIn(seller.credentials);
   await openEditor(app, product);
   await network.disconnect();
@@ -157,12 +158,12 @@ test("a new product's photos survive a reload, and sync with it", async ({
   await expect(app.getText(t('products.copyHint'))).toBeVisible();
   await app.getField(t('productFields.sku')).fill('NEW-1');
   await app.getText(t('media.addPhoto')).click();
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    app.getText(t('media.chooseFromLibrary')).click(),
-  ]);
   const buffer = await createImage();
-  await chooser.setFiles(['1.png', '2.png'].map((name) => ({ name, mimeType: 'image/png', buffer })));
+  await chooseFile(
+    app,
+    'media.chooseFromLibrary',
+    ['1.png', '2.png'].map((name) => ({ name, mimeType: 'image/png', buffer })),
+  );
   await app.getButton(t('products.makeMainPhoto', { number: 3 })).click();
   await app.getButton(t('common.save')).click();
   await expect(app.getText(t('sync.savedLocally'))).toBeVisible();

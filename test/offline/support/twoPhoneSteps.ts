@@ -14,6 +14,10 @@ function pickItem(items, index) {
   return items[index % items.length];
 }
 
+function listProductEntries(phone, { id }) {
+  return phone.listEntries().filter((entry) => entry.product.id === id);
+}
+
 export function containsEdit({ product, edit }, { productId, kind, value }) {
   const lines = (getProductUpdate(edit) ?? edit.input).stockLines ?? [];
   const matches = {
@@ -82,9 +86,14 @@ export const STEPS = {
     );
   }),
 
-  delete: withProduct((step, product) =>
-    submitLoggedEdit(step, product, { kind: 'deletion' }, () => deleteProduct(step.phone, product)),
-  ),
+  delete: withProduct((step, product) => {
+    const entries = listProductEntries(step.phone, product);
+    const isDiscarded = entries[0]?.edit.route === 'createProduct' && !entries[0].isSent;
+    if (isDiscarded) markDiscarded(step, entries);
+    return submitLoggedEdit(step, product, { kind: 'deletion', isDiscarded }, () =>
+      deleteProduct(step.phone, product),
+    );
+  }),
 
   create(step) {
     const id = randomUUID();
@@ -119,13 +128,11 @@ export const STEPS = {
 
   async discard(step) {
     const { phone, choice } = step;
-    const entries = phone.listEntries();
-    const entry = pickItem(entries, choice);
+    const entry = pickItem(phone.listEntries(), choice);
     if (!entry) return;
-    const isCreation = entry.edit.route === 'createProduct';
     markDiscarded(
       step,
-      isCreation ? entries.filter(({ product }) => product.id === entry.product.id) : [entry],
+      entry.edit.route === 'createProduct' ? listProductEntries(phone, entry.product) : [entry],
     );
     await phone.session.outbox.discardEntry(entry);
   },

@@ -13,6 +13,9 @@ import { saveResolution } from '@/services/offline/submitEdit';
 import type { ProductUpdate } from '@midmak/domain/contract/products';
 import { FieldChoices, LineChoices } from './ConflictChoices';
 
+/** The next question opens in the same place, so this one stays long enough to absorb a double tap. */
+const ANSWER_DELAY_MS = 300;
+
 /** Asks about the entry's conflicts one at a time, always against the server's latest values. */
 export function ConflictSheet({ entry, onClose }: { entry: OutboxEntry; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -20,7 +23,10 @@ export function ConflictSheet({ entry, onClose }: { entry: OutboxEntry; onClose:
   const session = useSession();
   const product = useServerProduct(entry.product.id).data;
   const update = getProductUpdate(entry.edit);
-  const resolution = useAction((resolved: ProductUpdate) => saveResolution(session, entry, resolved));
+  const resolution = useAction(async (resolved: ProductUpdate) => {
+    await new Promise((resolve) => setTimeout(resolve, ANSWER_DELAY_MS));
+    await saveResolution(session, entry, resolved);
+  });
   if (product === undefined || !update) return null;
 
   const conflict = product ? listConflicts(entry, product)[0] : undefined;
