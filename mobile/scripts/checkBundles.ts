@@ -22,6 +22,8 @@ function reportProblem(problem: string): void {
   process.exitCode = 1;
 }
 
+// The browser app does not read the address, and without it the export shares the cache of `npm run build`.
+delete process.env.EXPO_PUBLIC_API_URL;
 exportApp(BROWSER_CHECK_DIRECTORY, ['--platform', 'web']);
 for (const { name, directory, entry } of BUNDLES) {
   const sources = listBundleSources(directory);
