@@ -6,7 +6,7 @@ import { buffer, text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { fileURLToPath } from 'node:url';
 import pLimit from 'p-limit';
-import { createValidationError, type FieldError } from '@midmak/domain/contract/errors';
+import { ApiError, createValidationError, type FieldError } from '@midmak/domain/contract/errors';
 import { LIMITS } from '@midmak/domain/contract/limits';
 import type { Sheet } from '@midmak/domain/rules/imports/sheet';
 import { formatJsonLine, parseJsonLines } from './jsonLines';
@@ -21,7 +21,7 @@ const LOADER_ARGUMENTS = WORKER_PATH.endsWith('.ts') ? ['--import', 'tsx'] : [];
 
 const limitWorkers = pLimit(1);
 
-/** The answer for a worker that ran out of memory or time. */
+/** The answer for a worker that ran out of memory. */
 const EXHAUSTION_ERRORS: Record<WorkerCommand, FieldError> = {
   read: { path: 'file', code: 'sheet_too_large', limit: LIMITS.importUnpackedBytes },
   write: { path: 'format', code: 'export_too_large' },
@@ -45,6 +45,8 @@ async function runWorker<Output>(
     Promise.allSettled([pipeline(input, worker.stdin)]),
     once(worker, 'close'),
   ]);
+  if (worker.killed)
+    throw new ApiError('unavailable', { message: `The workbook took longer than ${WORKER_TIMEOUT_MS} ms` });
   if (worker.signalCode) throw createValidationError([EXHAUSTION_ERRORS[command]]);
   if (worker.exitCode !== 0)
     throw new Error(`The workbook worker exited with code ${worker.exitCode}: ${stderr}`);
