@@ -27,7 +27,7 @@ export interface FileStore {
   deleteFile(key: string): Promise<void>;
 }
 
-export interface PushSender {
+interface PushSender {
   sendPush(device: Device, notification: Notification, language: Language): Promise<void>;
 }
 

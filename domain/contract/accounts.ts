@@ -18,10 +18,7 @@ export const passwordField = z
   .string()
   .min(1, { ...reportAs('required'), abort: true })
   .max(MAX_PASSWORD_LENGTH, reportAs('too_long', MAX_PASSWORD_LENGTH));
-export const newPasswordField = passwordField.min(
-  MIN_PASSWORD_LENGTH,
-  reportAs('too_short', MIN_PASSWORD_LENGTH),
-);
+const newPasswordField = passwordField.min(MIN_PASSWORD_LENGTH, reportAs('too_short', MIN_PASSWORD_LENGTH));
 
 const tokenField = createTextField(1, 500);
 const cookieField = z.boolean().default(false);

@@ -36,7 +36,7 @@ export interface FileOutput {
   isPublic?: boolean;
 }
 
-export const DEFAULT_PAGE_SIZE = 25;
+const DEFAULT_PAGE_SIZE = 25;
 
 export const emptyInput = z.object({});
 export const idInput = z.object({ id: idField });

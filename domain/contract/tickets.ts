@@ -11,7 +11,6 @@ import { LIMITS } from './limits';
 import { createPageSchema, idInput, pageInput, platformPageInput, type RouteTable } from './route';
 
 export const TICKET_CATEGORIES = ['order', 'payment', 'product', 'account', 'other'] as const;
-export type TicketCategory = (typeof TICKET_CATEGORIES)[number];
 
 const statusField = z.enum(['open', 'awaiting_seller', 'resolved', 'closed']);
 export type TicketStatus = z.output<typeof statusField>;

@@ -40,7 +40,7 @@ export function mapZodIssue(issue: z.core.$ZodRawIssue): string {
   }
 }
 
-export function listFieldErrors(error: z.ZodError): FieldError[] {
+function listFieldErrors(error: z.ZodError): FieldError[] {
   return error.issues
     .slice(0, MAX_REPORTED_ISSUES)
     .map((issue) => ({ path: issue.path.join('.'), ...decodeValueError(issue.message) }));

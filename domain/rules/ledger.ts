@@ -27,7 +27,7 @@ export type NewLedgerEntry = Pick<LedgerEntry, 'type' | 'amount' | 'availableAt'
 
 type OrderAmounts = Pick<Order, 'id' | 'total' | 'commission'>;
 
-export function getReleaseTime(deliveredAt: string): string {
+function getReleaseTime(deliveredAt: string): string {
   return addHours(deliveredAt, HOLD_DAYS * 24);
 }
 

@@ -46,7 +46,7 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase();
 }
 
-export function splitSearchWords(query: string): string[] {
+function splitSearchWords(query: string): string[] {
   return [...new Set(normalizeSearchText(query).split(' '))].filter((word) => word !== '');
 }
 

@@ -8,7 +8,7 @@ import { ANONYMOUS_USER_ID, loadDrafts, type Drafts } from './offline/drafts';
 import { restoreAuth, type Auth } from './session/auth';
 import type { SessionEnvironment } from './session/userSession';
 
-export const DEFAULT_PREFERENCES: Preferences = { language: 'ar', appearance: 'navy' };
+const DEFAULT_PREFERENCES: Preferences = { language: 'ar', appearance: 'navy' };
 
 /** The app's state outside React. It imports nothing from React Native. */
 export interface Runtime extends SessionEnvironment {

@@ -7,7 +7,7 @@ import {
 } from '@midmak/domain/contract/client';
 import type { RequestInput, RouteName, RouteOutput } from '@midmak/domain/contract/routes';
 
-export interface CallOptions {
+interface CallOptions {
   idempotencyKey?: string;
   file?: File;
 }

@@ -8,7 +8,7 @@ import type { LocalProduct } from './edits';
 /** The first part of a query key tells where the data comes from. */
 export const SERVER_KEY = 'server';
 export const MIRROR_KEY = 'mirror';
-export const PRODUCT_LIST_KEY = [MIRROR_KEY, 'products', 'list'] as const;
+const PRODUCT_LIST_KEY = [MIRROR_KEY, 'products', 'list'] as const;
 
 const MAX_PERSISTED_QUERIES = 200;
 const SERVER_STALE_TIME_MS = 60_000;
