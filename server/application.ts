@@ -1,14 +1,16 @@
 import type { Server } from 'node:http';
 import type { Context } from './context';
+import { acquireConnection } from './db/connection';
 import { createDatabase } from './db/database';
-import { createPool, REQUEST_POOL_NAME } from './db/pool';
+import { createBackgroundPool, createRequestPool } from './db/pool';
+import { createTransactionRunner } from './db/transaction';
 import { trackConnections } from './http/drain';
 import { createExpressApp } from './http/expressApp';
 import { startJobRunner } from './jobs/runner';
 import { createLiveServer } from './live/liveServer';
 import { createPostgresAdapter } from './live/postgresAdapter';
 import { createAttemptLimiters } from './modules/accounts/attemptLimits';
-import { authenticateUser } from './modules/accounts/sessions';
+import { authenticateUser, createCallerLoader } from './modules/accounts/sessions';
 import { handlers } from './modules/handlers';
 import type { Services } from './services';
 import type { Settings } from './settings';
@@ -37,8 +39,9 @@ export async function attachApplication(
 ): Promise<Application> {
   const { settings, services, webAppDirectory } = options;
   const { logger } = services;
-  const requestPool = createPool(settings.databaseUrl, REQUEST_POOL_NAME, settings.databasePoolSize, logger);
-  const backgroundPool = createPool(settings.databaseUrl, 'midmak-background', BACKGROUND_POOL_SIZE, logger);
+  const requestPool = createRequestPool(settings.databaseUrl, settings.databasePoolSize, logger);
+  const backgroundPool = createBackgroundPool(settings.databaseUrl, BACKGROUND_POOL_SIZE, logger);
+  const db = createDatabase(() => acquireConnection(requestPool));
 
   const live = createLiveServer(
     (token) => authenticateUser(context, token),
@@ -48,7 +51,9 @@ export async function attachApplication(
     ...services,
     settings,
     apiUrl: `${settings.publicUrl}/api`,
-    db: createDatabase(requestPool),
+    db,
+    runTransaction: createTransactionRunner(requestPool),
+    findCaller: createCallerLoader(db),
     live,
     attemptLimiters: createAttemptLimiters(requestPool),
     storeQueue: createStoreQueue(),

@@ -1,6 +1,8 @@
 import type { ChangeHint } from '@midmak/domain/contract/live';
+import type { BatchLoader } from './db/batchLoader';
 import type { Database } from './db/database';
-import type { Handlers } from './http/handlers';
+import type { TransactionRunner } from './db/transaction';
+import type { Handlers, UserCaller } from './http/handlers';
 import type { AttemptLimiters } from './modules/accounts/attemptLimits';
 import type { Services } from './services';
 import type { Settings } from './settings';
@@ -24,6 +26,9 @@ export interface Context extends Services {
   /** The public address of the API, with no trailing slash. */
   apiUrl: string;
   db: Database;
+  runTransaction: TransactionRunner;
+  /** Looks up a session by its id. */
+  findCaller: BatchLoader<UserCaller>;
   live: LiveUpdates;
   attemptLimiters: AttemptLimiters;
   storeQueue: StoreQueue;

@@ -9,8 +9,17 @@ export function isAnyOf(
   return sql`${sql.ref(column)} = any(${values})`;
 }
 
-export function matchesSearch(query: string): RawBuilder<SqlBool> {
-  return sql`search_text like all(${buildLikePatterns(query)})`;
+/** `column in (subquery)` as one index lookup for each value, where `in` would be planned as a join. */
+export function isInSubquery(column: string, subquery: Expression<unknown>): RawBuilder<SqlBool> {
+  return isAnyOf(column, sql`array(${subquery})`);
+}
+
+export function getSearchPatterns(query: string | undefined): string[] | undefined {
+  return query ? buildLikePatterns(query) : undefined;
+}
+
+export function matchesSearch(patterns: Expression<string[]>): RawBuilder<SqlBool> {
+  return sql`search_text like all(${patterns})`;
 }
 
 /** Passes objects as one JSON parameter and reads them as a table, given the SQL type of each column. */

@@ -9,7 +9,13 @@ import { orderTables } from './migrations/orders';
 import { previewTables } from './migrations/previews';
 import { recoveryTables } from './migrations/recovery';
 
-/** Applied in the order of their names. A released migration is never edited. */
+/**
+ * Applied in the order of their names. A released migration is never edited.
+ *
+ * An index whose predicate says that a required column `is not null` covers every row, but only a query
+ * that compares that column can use it. This hides it from foreign key checks and lookups by key: planned
+ * while a table is small, they would take any index that begins with `store_id`, and read the whole store.
+ */
 const MIGRATION_SCRIPTS: Record<string, string> = {
   '001_accounts': accountTables,
   '002_catalogue': catalogueTables,

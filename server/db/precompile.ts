@@ -5,21 +5,31 @@ class Placeholder<Params> {
   constructor(readonly name: keyof Params) {}
 }
 
-type ParamFactory<Params> = <Name extends keyof Params>(name: Name) => RawBuilder<Params[Name]>;
-type QueryDefinition<Params, Row> = (db: Database, param: ParamFactory<Params>) => Compilable<Row>;
+type QueryDefinition<Params, Row> = (
+  db: Database,
+  param: <Name extends keyof Params>(name: Name) => RawBuilder<NonNullable<Params[Name]>>,
+  hasParam: (name: keyof Params) => boolean,
+) => Compilable<Row>;
 type PrecompiledQuery<Params, Row> = (db: Database, params: Params) => Promise<Row[]>;
 
 /**
- * Builds and compiles a query once, for paths where building it would cost more than running it.
+ * Builds and compiles a query once for each set of defined parameters, for paths where building it would
+ * cost more than running it.
  * Use as `precompile<{ id: string }>()((db, param) => db.selectFrom(...).where('id', '=', param('id')))`.
  */
-export function precompile<Params>(): <Row>(
+export function precompile<Params extends object>(): <Row>(
   define: QueryDefinition<Params, Row>,
 ) => PrecompiledQuery<Params, Row> {
   return <Row>(define: QueryDefinition<Params, Row>) => {
-    let compiled: CompiledQuery<Row> | undefined;
+    const variants = new Map<string, CompiledQuery<Row>>();
     return async (db, params) => {
-      compiled ??= define(db, (name) => sql`${new Placeholder<Params>(name)}`).compile();
+      const hasParam = (name: keyof Params): boolean => params[name] !== undefined;
+      const variantKey = (Object.keys(params) as (keyof Params)[]).filter(hasParam).join();
+      let compiled = variants.get(variantKey);
+      if (!compiled) {
+        compiled = define(db, (name) => sql`${new Placeholder<Params>(name)}`, hasParam).compile();
+        variants.set(variantKey, compiled);
+      }
       const parameters = compiled.parameters.map((value) =>
         value instanceof Placeholder ? params[value.name as keyof Params] : value,
       );

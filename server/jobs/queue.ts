@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Language } from '@midmak/domain/contract/accounts';
 import type { Notification } from '@midmak/domain/contract/notifications';
 import type { WebhookEvent } from '@midmak/domain/contract/webhooks';
@@ -15,11 +15,19 @@ export interface JobPayloads {
   deleteExpiredData: unknown;
 }
 
-/** Queues a job in the caller's transaction. A job that fails is tried 25 times over about four days. */
+/** A job that fails is tried 25 times over about four days. */
+export function buildJobInsert<Name extends keyof JobPayloads>(
+  name: Name,
+  payload: JobPayloads[Name],
+): RawBuilder<unknown> {
+  return sql`select from graphile_worker.add_job(${name}, ${JSON.stringify(payload)})`;
+}
+
+/** Queues a job in the caller's transaction. */
 export async function queueJob<Name extends keyof JobPayloads>(
   db: Database,
   name: Name,
   payload: JobPayloads[Name],
 ): Promise<void> {
-  await sql`select from graphile_worker.add_job(${name}, ${JSON.stringify(payload)})`.execute(db);
+  await buildJobInsert(name, payload).execute(db);
 }

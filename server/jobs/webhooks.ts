@@ -3,19 +3,19 @@ import { Webhook } from 'standardwebhooks';
 import type { WebhookData, WebhookType } from '@midmak/domain/contract/webhooks';
 import type { Context } from '../context';
 import type { StoreTransaction } from '../writes/storeWrite';
-import { queueJob, type JobPayloads } from './queue';
+import { buildJobInsert, type JobPayloads } from './queue';
 
 const DELIVERY_TIMEOUT_MS = 15_000;
 
-export async function queueWebhook<Type extends WebhookType>(
+export function queueWebhook<Type extends WebhookType>(
   transaction: StoreTransaction,
   type: Type,
   data: WebhookData<Type>,
-): Promise<void> {
+): void {
   if (!transaction.settings.webhook) return;
   const fields: WebhookData<WebhookType> = data;
   const event = { type, timestamp: transaction.now, data: { storeId: transaction.storeId, ...fields } };
-  await queueJob(transaction.db, 'sendWebhook', { id: randomUUID(), event });
+  transaction.sendStatement(buildJobInsert('sendWebhook', { id: randomUUID(), event }));
 }
 
 export async function sendWebhook(

@@ -5,6 +5,7 @@ import { PLATFORM_ACTOR } from '@midmak/domain/contract/orders';
 import type { Context, SigningContext } from '../context';
 import { hashSha256, signText } from '../crypto';
 import type { Database } from '../db/database';
+import type { Transaction } from '../db/transaction';
 import type { ApiRequest } from '../http/handlers';
 
 const SECRET_INPUT_FIELDS = ['password', 'newPassword'];
@@ -100,20 +101,20 @@ export async function findCompletedWrite(
 export function writeOnce(
   context: Context,
   request: WriteRequest,
-  write: (db: Database, recordId: string) => Promise<void>,
+  write: (transaction: Transaction, recordId: string) => Promise<void>,
   options: { externalKey?: ExternalKey; recordId?: string } = {},
 ): Promise<string> {
   const { externalKey, recordId = randomUUID() } = options;
   const inputHash = hashInput(context, request);
 
-  return context.db.transaction().execute(async (db) => {
+  return context.runTransaction(async (transaction) => {
     let storedRecordId: string | undefined;
     for (const writeKey of listWriteKeys(request, externalKey)) {
       storedRecordId =
-        (await claimKey(db, writeKey, inputHash, storedRecordId ?? recordId)) ?? storedRecordId;
+        (await claimKey(transaction.db, writeKey, inputHash, storedRecordId ?? recordId)) ?? storedRecordId;
     }
     if (storedRecordId) return storedRecordId;
-    await write(db, recordId);
+    await write(transaction, recordId);
     return recordId;
   });
 }

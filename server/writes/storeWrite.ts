@@ -2,9 +2,10 @@ import type { Selectable } from 'kysely';
 import { ApiError, requireRecord } from '@midmak/domain/contract/errors';
 import type { ChangeHint, Topic } from '@midmak/domain/contract/live';
 import type { Context } from '../context';
-import type { Database } from '../db/database';
+
 import { precompile } from '../db/precompile';
 import type { Stores } from '../db/schema.generated';
+import type { Transaction } from '../db/transaction';
 import { getActorId, writeOnce, type ExternalKey, type WriteRequest } from './idempotency';
 
 const LOCKED_COLUMNS = [
@@ -18,7 +19,7 @@ const LOCKED_COLUMNS = [
 ] as const;
 
 /** A context whose `db` is a transaction that holds one store's lock. */
-export interface StoreTransaction extends Context {
+export interface StoreTransaction extends Context, Transaction {
   storeId: string;
   /** `revision` is this write's own: rows that carry it appear in the change feed. */
   store: Pick<Selectable<Stores>, (typeof LOCKED_COLUMNS)[number]>;
@@ -30,9 +31,11 @@ export interface StoreTransaction extends Context {
   hint: ChangeHint;
 }
 
-interface WriteTarget {
+interface WriteTarget<Facts> {
   storeId: string;
   externalKey?: ExternalKey;
+  /** Reads under the lock. Its queries are sent right behind the lock, which saves a round trip. */
+  loadFacts?: (transaction: Context) => Promise<Facts>;
 }
 
 /** Updating no key column takes the row lock FOR NO KEY UPDATE, which foreign key checks do not wait for. */
@@ -49,27 +52,30 @@ export function markChanged(transaction: Pick<StoreTransaction, 'hint'>, ...topi
 }
 
 /** Runs `write` once per idempotency key, under the store's lock. Resolves with `recordId`. */
-export async function writeStore(
+export async function writeStore<Facts = undefined>(
   context: Context,
   request: WriteRequest,
-  { storeId, externalKey }: WriteTarget,
-  write: (transaction: StoreTransaction) => Promise<void>,
+  { storeId, externalKey, loadFacts }: WriteTarget<Facts>,
+  write: (transaction: StoreTransaction, facts: Facts) => Promise<void> | void,
 ): Promise<string> {
   const hint: ChangeHint = { topics: [] };
 
-  async function lockAndWrite(db: Database, recordId: string): Promise<void> {
-    const store = requireRecord((await lockStore(db, { storeId }))[0]);
+  async function lockAndWrite({ db, sendStatement }: Transaction, recordId: string): Promise<void> {
+    const [stores, facts] = await Promise.all([lockStore(db, { storeId }), loadFacts?.({ ...context, db })]);
+    const store = requireRecord(stores[0]);
     if (store.closedAt && request.caller) throw new ApiError('unauthorized');
-    await write({
+    const transaction = {
       ...context,
       db,
+      sendStatement,
       storeId,
       store,
       now: context.getNow(),
       actorId: getActorId(request),
       recordId,
       hint,
-    });
+    };
+    await write(transaction, facts as Facts);
   }
 
   const recordId = await context.storeQueue.runTask(storeId, () =>

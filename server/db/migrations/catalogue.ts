@@ -64,11 +64,14 @@ export const catalogueTables = `
     unique (id, store_id)
   );
   create unique index on products (sku_key, store_id) where deleted_at is null;
-  create index on products (store_id, sequence) include (search_text, category) where deleted_at is null;
-  create index on products (store_id, display_status, sequence) where deleted_at is null;
+  create index on products (store_id, sequence)
+    include (id, category, status, available_quantity, search_text)
+    where deleted_at is null and sequence is not null;
+  create index on products (store_id, display_status, sequence) include (id, category, status, search_text)
+    where deleted_at is null and display_status is not null;
+  create index on products (sequence) include (id, display_status, search_text)
+    where deleted_at is null and status = 'published';
   create index on products (store_id, sequence) where is_low_stock;
-  -- The predicate hides the index from foreign key checks on (id, store_id). With no statistics they would
-  -- choose it, and read the whole store for each stock line of an import.
   create index on products (store_id, revision, sequence) where revision is not null;
 
   create table stock_lines (
@@ -82,5 +85,5 @@ export const catalogueTables = `
     foreign key (product_id, store_id) references products (id, store_id),
     foreign key (warehouse_id, store_id) references warehouses (id, store_id)
   ) with (fillfactor = 85);
-  create index on stock_lines (warehouse_id);
+  create index on stock_lines (warehouse_id, product_id);
 `;

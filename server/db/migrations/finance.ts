@@ -20,7 +20,8 @@ export const financeTables = `
     created_at timestamptz not null,
     primary key (id, store_id)
   );
-  create index on withdrawals (store_id, sequence);
+  create index on withdrawals (store_id, sequence) where sequence is not null;
+  create index on withdrawals (status, sequence) where sequence is not null and status is not null;
   create unique index withdrawals_one_open on withdrawals (store_id)
     where status in ('requested', 'processing');
 
@@ -38,10 +39,10 @@ export const financeTables = `
     foreign key (order_id, store_id) references orders (id, store_id),
     foreign key (withdrawal_id, store_id) references withdrawals (id, store_id)
   );
-  create index on ledger_entries (store_id, sequence);
-  create index on ledger_entries (store_id, type, sequence);
-  create index on ledger_entries (store_id, available_at) include (amount);
-  create index on ledger_entries (store_id, created_at) include (amount);
+  create index on ledger_entries (store_id, sequence) where sequence is not null;
+  create index on ledger_entries (store_id, type, sequence) where type is not null;
+  create index on ledger_entries (store_id, available_at) include (amount) where available_at is not null;
+  create index on ledger_entries (store_id, created_at) include (amount) where created_at is not null;
   create unique index ledger_entries_one_per_order on ledger_entries (order_id, type)
     where type in ('sale', 'commission');
   create unique index ledger_entries_one_per_withdrawal on ledger_entries (withdrawal_id)

@@ -6,20 +6,22 @@ export const messageTables = `
   create table reviews (
     id uuid primary key,
     store_id uuid not null,
-    sequence bigint generated always as identity unique,
+    sequence bigint generated always as identity,
     product_id uuid not null,
     stars integer not null check (stars between 1 and 5),
     text text not null,
     buyer_display text not null,
     reply text,
     read_by_seller boolean not null default false,
-  read_revision bigint not null default 0,
+    read_revision bigint not null default 0,
     created_at timestamptz not null,
     foreign key (product_id, store_id) references products (id, store_id)
   );
-  create index on reviews (store_id, read_by_seller, sequence) include (stars);
-  create index on reviews (store_id, read_revision);
-  create index on reviews (product_id, read_by_seller, sequence) include (stars);
+  create unique index on reviews (sequence) where sequence is not null;
+  create index on reviews (store_id, sequence) include (stars);
+  create index on reviews (store_id, sequence) where not read_by_seller;
+  create index on reviews (store_id, read_revision) where read_revision is not null;
+  create index on reviews (product_id, sequence) include (stars);
 
   create table tickets (
     id uuid not null,

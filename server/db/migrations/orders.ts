@@ -13,7 +13,7 @@ export const orderTables = `
   create table orders (
     id uuid not null,
     store_id uuid not null references stores,
-    sequence bigint generated always as identity unique,
+    sequence bigint generated always as identity,
     revision bigint not null,
     external_id text not null,
     number text not null,
@@ -36,9 +36,12 @@ export const orderTables = `
     primary key (id, store_id),
     foreign key (proof_upload_id, store_id) references uploads (id, store_id)
   );
-  create index on orders (store_id, sequence) include (search_text);
-  create index on orders (store_id, status, sequence);
-  create index on orders (store_id, revision, sequence);
+  create unique index on orders (sequence) include (id, status, search_text) where sequence is not null;
+  create index on orders (store_id, sequence) include (id, search_text) where sequence is not null;
+  create index on orders (store_id, status, sequence) include (id, search_text) where status is not null;
+  create index on orders (store_id, revision, sequence) where revision is not null;
+  create index orders_open on orders (store_id, revision, sequence)
+    where status in ('new', 'accepted', 'preparing', 'shipped') and revision is not null;
   create index on orders (proof_upload_id) where proof_upload_id is not null;
 
   create table order_items (
@@ -109,7 +112,7 @@ export const orderTables = `
     product_id uuid not null,
     quantity bigint not null,
     amount numeric(24, 2) not null,
-    primary key (store_id, date, product_id),
+    primary key (store_id, date, product_id) include (quantity, amount),
     foreign key (product_id, store_id) references products (id, store_id)
   );
 `;

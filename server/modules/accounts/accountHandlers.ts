@@ -11,7 +11,7 @@ export const accountHandlers = {
 
   async updateProfile(context, request) {
     const { userId } = request.caller;
-    await writeOnce(context, request, async (db) => {
+    await writeOnce(context, request, async ({ db }) => {
       if (Object.keys(request.input).length === 0) return;
       await db.updateTable('users').set(request.input).where('id', '=', userId).execute();
     });
@@ -26,7 +26,7 @@ export const accountHandlers = {
     const passwordHash = await hashPassword(request.input.newPassword);
 
     let endedSessionIds: string[] = [];
-    await writeOnce(context, request, async (db) => {
+    await writeOnce(context, request, async ({ db }) => {
       await db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
       // A reset or a change that committed since the password was verified has ended this session.
       await lockSession(db, sessionId);
@@ -39,7 +39,7 @@ export const accountHandlers = {
   async inviteSeller(context, request) {
     const { email, language = 'ar' } = request.input;
     // The user's id seeds the token, so that a repeat can answer with the same one.
-    const userId = await writeOnce(context, request, async (db, id) => {
+    const userId = await writeOnce(context, request, async ({ db }, id) => {
       const inserted = await db
         .insertInto('users')
         .values({ id, email, language, createdAt: context.getNow() })

@@ -17,7 +17,7 @@ async function mailPasswordLink(
   // A reset for an unknown address sends nothing, so it must not use up that address's mails.
   const isAllowed = await context.attemptLimiters.reserveMail(mail?.email ?? '', clientIp);
   if (!mail || !isAllowed) return;
-  await context.db.transaction().execute((db) => issuePasswordToken({ ...context, db }, mail));
+  await context.runTransaction(({ db }) => issuePasswordToken({ ...context, db }, mail));
 }
 
 export const authHandlers = {
@@ -41,7 +41,7 @@ export const authHandlers = {
     const recipient = await getTokenRecipient(context, token);
     const passwordHash = await hashPassword(password);
 
-    const { userId, endedSessionIds } = await context.db.transaction().execute(async (db) => {
+    const { userId, endedSessionIds } = await context.runTransaction(async ({ db }) => {
       const { id } = await db
         .insertInto('users')
         .values({ ...recipient, id: crypto.randomUUID(), passwordHash, createdAt: context.getNow() })

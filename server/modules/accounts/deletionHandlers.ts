@@ -38,10 +38,11 @@ async function closeStore(transaction: StoreTransaction, balance: string): Promi
       updatedAt: now,
     })
     .where('storeId', '=', storeId)
-    .where('status', '!=', 'hidden')
+    .where('deletedAt', 'is', null)
+    .where('displayStatus', '!=', 'hidden')
     .returning('id')
     .execute();
-  await announceProductChanges(
+  announceProductChanges(
     transaction,
     hiddenProducts.map((product) => product.id),
   );
@@ -84,7 +85,7 @@ export const deletionHandlers = {
         endedSessionIds = await eraseUser(transaction, userId);
       });
     } else {
-      await writeOnce(context, request, async (db) => {
+      await writeOnce(context, request, async ({ db }) => {
         endedSessionIds = await eraseUser({ ...context, db }, userId);
       });
     }

@@ -3,7 +3,9 @@ import type { Tokens } from '@midmak/domain/contract/accounts';
 import { ApiError } from '@midmak/domain/contract/errors';
 import { addHours } from '@midmak/domain/rules/time';
 import type { Context } from '../../context';
+import { createBatchLoader, type BatchLoader } from '../../db/batchLoader';
 import type { Database } from '../../db/database';
+import { isAnyOf } from '../../db/expressions';
 import { precompile } from '../../db/precompile';
 import type { UserCaller } from '../../http/handlers';
 import { verifyAccessToken } from './accessTokens';
@@ -15,17 +17,27 @@ import {
   type TokenSource,
 } from './refreshTokens';
 
-const selectCaller = precompile<{ sessionId: string }>()((db, param) =>
+const selectCallers = precompile<{ sessionIds: string[] }>()((db, param) =>
   db
     .selectFrom('sessions')
-    .leftJoin('stores', 'stores.ownerUid', 'sessions.userId')
-    .select(['sessions.id as sessionId', 'sessions.userId', 'stores.id as storeId'])
-    .where('sessions.id', '=', param('sessionId')),
+    .select((eb) => [
+      'id as sessionId',
+      'userId',
+      eb.selectFrom('stores').select('stores.id').whereRef('ownerUid', '=', 'userId').as('storeId'),
+    ])
+    .where(isAnyOf('sessions.id', param('sessionIds'))),
 );
+
+export function createCallerLoader(db: Database): BatchLoader<UserCaller> {
+  return createBatchLoader(async (sessionIds) => {
+    const callers = await selectCallers(db, { sessionIds });
+    return new Map(callers.map((caller) => [caller.sessionId, caller]));
+  });
+}
 
 /** Reads the session on every request, so that a sign-out holds at once on all instances. */
 export async function authenticateUser(context: Context, accessToken: string): Promise<UserCaller> {
-  const [caller] = await selectCaller(context.db, { sessionId: verifyAccessToken(context, accessToken) });
+  const caller = await context.findCaller(verifyAccessToken(context, accessToken));
   if (!caller) throw new ApiError('unauthorized');
   return caller;
 }
@@ -63,7 +75,7 @@ export function startSession(
   userId: string,
   passwordHash: string,
 ): Promise<Required<Tokens>> {
-  return context.db.transaction().execute(async (db) => {
+  return context.runTransaction(async ({ db }) => {
     const user = await db
       .selectFrom('users')
       .select('passwordHash')

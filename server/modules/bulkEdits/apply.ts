@@ -25,7 +25,7 @@ async function saveEdits(
   );
   const changes = planned.map(({ change }) => change);
   // No bulk edit changes a quantity, so no movement carries this reason.
-  await saveProductChanges(transaction, changes, { reason: 'counted' });
+  saveProductChanges(transaction, changes, { reason: 'counted' });
   return planned.map(({ edit }) => edit);
 }
 

@@ -21,7 +21,7 @@ export const bulkEditHandlers = {
   async previewBulkEdit(context, request) {
     const { storeId } = request.caller;
     const recordId = await context.storeQueue.runTask(storeId, () =>
-      writeOnce(context, request, (db, id) =>
+      writeOnce(context, request, ({ db }, id) =>
         createBulkEditPreview({ ...context, db }, { id, storeId }, request.input),
       ),
     );

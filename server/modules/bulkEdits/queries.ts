@@ -5,7 +5,8 @@ import { splitIntoChunks } from '@midmak/domain/rules/collections';
 import type { Context } from '../../context';
 import { isAnyOf } from '../../db/expressions';
 import { ROWS_PER_BATCH } from '../../sheets/batchSize';
-import { listProducts, mapProductRow, selectProducts } from '../products/queries';
+import { listProducts } from '../products/list';
+import { mapProductRow, selectProducts } from '../products/queries';
 
 export async function getBulkEdit(
   { db }: Context,

@@ -7,12 +7,14 @@ import {
 } from '@midmak/domain/rules/changeFeed';
 import { OPEN_ORDER_STATUSES } from '@midmak/domain/rules/orders';
 import type { ModuleHandlers } from '../../context';
-import { isAnyOf } from '../../db/expressions';
 import type { DB } from '../../db/schema.generated';
 import { mapOrderRow, selectOrderDetails } from '../orders/queries';
 import { mapProductRow, selectProducts } from '../products/queries';
 import { selectWarehouses } from '../warehouses/queries';
 import { appendCheckpoint, verifyCheckpoint } from './checkpoints';
+
+/** Only literals let the planner match this to the predicate of the index `orders_open`. */
+const isOpenOrder = sql<SqlBool>`status in (${sql.join(OPEN_ORDER_STATUSES.map((status) => sql.lit(status)))})`;
 
 interface StreamRange {
   storeId: string;
@@ -22,22 +24,30 @@ interface StreamRange {
 }
 
 /** Reads no row beyond `storeRevision`: a write that commits meanwhile belongs to the next request. */
-function readStream<Table extends 'products' | 'orders', Row>(
+async function readStream<Table extends 'products' | 'orders', Row>(
   query: SelectQueryBuilder<DB, Table, Row>,
   isLive: RawBuilder<SqlBool>,
   position: FeedPosition,
   range: StreamRange,
 ): Promise<Row[]> {
-  return query
-    .where(
-      sql<SqlBool>`store_id = ${range.storeId}
-        and (revision, sequence) > (${position.revision}, ${position.sequence})
-        and revision <= ${range.storeRevision}
-        and (${isLive} or revision > ${range.baseRevision})`,
-    )
-    .orderBy(sql`revision, sequence`)
-    .limit(range.limit + 1)
-    .execute();
+  const { storeId, baseRevision, storeRevision, limit } = range;
+  const selectRange = (after: FeedPosition, lastRevision: number): SelectQueryBuilder<DB, Table, Row> =>
+    query
+      .where(
+        sql<SqlBool>`store_id = ${storeId}
+          and (revision, sequence) > (${after.revision}, ${after.sequence}) and revision <= ${lastRevision}`,
+      )
+      .orderBy(sql`revision, sequence`)
+      .limit(limit + 1);
+  if (position.revision > baseRevision) return selectRange(position, storeRevision).execute();
+
+  // A query of their own lets the live rows use an index that skips the store's closed orders.
+  const liveRows: Row[] = await selectRange(position, baseRevision).where(isLive).execute();
+  const laterRows: Row[] = await selectRange(
+    { revision: baseRevision + 1, sequence: 0 },
+    storeRevision,
+  ).execute();
+  return [...liveRows, ...laterRows];
 }
 
 export const changeHandlers = {
@@ -59,12 +69,7 @@ export const changeHandlers = {
       cursor.products,
       range,
     );
-    const orderRows = await readStream(
-      selectOrderDetails(db),
-      isAnyOf('status', OPEN_ORDER_STATUSES),
-      cursor.orders,
-      range,
-    );
+    const orderRows = await readStream(selectOrderDetails(db), isOpenOrder, cursor.orders, range);
     const warehouses = await selectWarehouses(db)
       .where('storeId', '=', storeId)
       .where('revision', '>=', cursor.products.revision)

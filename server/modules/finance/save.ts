@@ -5,12 +5,9 @@ import { selectJsonRows } from '../../db/expressions';
 import { markChanged, type StoreTransaction } from '../../writes/storeWrite';
 
 /** The only writer of the ledger and of the store's balance, so the two cannot disagree. */
-export async function appendLedgerEntries(
-  transaction: StoreTransaction,
-  entries: readonly NewLedgerEntry[],
-): Promise<void> {
+export function appendLedgerEntries(transaction: StoreTransaction, entries: readonly NewLedgerEntry[]): void {
   if (entries.length === 0) return;
-  const { db, storeId, now } = transaction;
+  const { storeId, now } = transaction;
   const source = selectJsonRows(
     entries.map((entry) => ({ id: randomUUID(), ...entry })),
     {
@@ -23,7 +20,7 @@ export async function appendLedgerEntries(
       availableAt: 'timestamptz',
     },
   );
-  await sql`
+  transaction.sendStatement(sql`
     with entries as (
       insert into ledger_entries (
         id, type, amount, order_id, withdrawal_id, reason, available_at, store_id, created_at
@@ -32,6 +29,6 @@ export async function appendLedgerEntries(
       returning amount
     )
     update stores set balance = balance + (select sum(amount) from entries) where id = ${storeId}
-  `.execute(db);
+  `);
   markChanged(transaction, 'finance', 'home');
 }

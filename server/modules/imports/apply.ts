@@ -48,7 +48,7 @@ export async function applyImport(transaction: StoreTransaction, id: string): Pr
   let hasNotified = false;
   for await (const commands of loadCommandBatches(transaction, id)) {
     const changes = await planBatch(transaction, commands, result);
-    await saveProductChanges(hasNotified ? muteLowStock(transaction) : transaction, changes, {
+    saveProductChanges(hasNotified ? muteLowStock(transaction) : transaction, changes, {
       reason: 'imported',
     });
     hasNotified ||= changes.some(hasTurnedLow);

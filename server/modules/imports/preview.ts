@@ -30,7 +30,7 @@ export async function createImportPreview(
     warehouses: await loadWarehouses(context, storeId),
   });
 
-  return writeOnce(context, request, async (db, id) => {
+  return writeOnce(context, request, async ({ db }, id) => {
     const transaction = { ...context, db };
     const builder = createPreviewBuilder(layout, randomUUID);
     for (const [batchIndex, rows] of splitIntoChunks(table.rows, ROWS_PER_BATCH).entries()) {

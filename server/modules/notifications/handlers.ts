@@ -50,7 +50,7 @@ export const notificationHandlers = {
 
   async registerDevice(context, request) {
     const { sessionId } = request.caller;
-    await writeOnce(context, request, async (db) => {
+    await writeOnce(context, request, async ({ db }) => {
       await lockSession(db, sessionId);
       await db.deleteFrom('devices').where('sessionId', '=', sessionId).execute();
       await db

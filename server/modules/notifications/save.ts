@@ -3,26 +3,26 @@ import { sql } from 'kysely';
 import type { NotificationContent } from '@midmak/domain/contract/notifications';
 import { planNotifications } from '@midmak/domain/rules/notifications';
 import { selectJsonRows } from '../../db/expressions';
-import { queueJob } from '../../jobs/queue';
+import { buildJobInsert } from '../../jobs/queue';
 import { markChanged, type StoreTransaction } from '../../writes/storeWrite';
 
 /** Stores and announces the notifications whose kind the seller has not switched off. */
-export async function createNotifications(
+export function createNotifications(
   transaction: StoreTransaction,
   contents: readonly NotificationContent[],
-): Promise<void> {
-  const { db, storeId, store, now } = transaction;
+): void {
+  const { storeId, store, now } = transaction;
   const notifications = planNotifications(contents, store.mutedNotificationKinds, now, randomUUID);
   if (notifications.length === 0) return;
 
-  await sql`
+  transaction.sendStatement(sql`
     insert into notifications (id, content, store_id, created_at)
     select source.*, ${storeId}, ${now} from ${selectJsonRows(notifications, { id: 'uuid', content: 'jsonb' })}
-  `.execute(db);
+  `);
   transaction.hint.notification = notifications.at(-1);
   markChanged(transaction, 'notifications', 'home');
 
   if (!transaction.pushSender) return;
   for (const notification of notifications)
-    await queueJob(db, 'sendPush', { userId: store.ownerUid, notification });
+    transaction.sendStatement(buildJobInsert('sendPush', { userId: store.ownerUid, notification }));
 }

@@ -1,9 +1,10 @@
-import { assertItemMovable } from '@midmak/domain/rules/orders';
-import type { ModuleHandlers } from '../../context';
+import { affectsStock, assertItemMovable } from '@midmak/domain/rules/orders';
+import type { Context, ModuleHandlers } from '../../context';
 import { markChanged, writeStore } from '../../writes/storeWrite';
 import { requireOwnRecord } from '../ownership';
+import { loadOrderedProducts } from '../products/queries';
 import { findOrder, listOrders } from './queries';
-import { loadOrderedProducts, transitionOrder } from './transition';
+import { transitionOrder } from './transition';
 
 export const orderHandlers = {
   listOrders: (context, { input, caller }) => listOrders(context, { ...input, storeId: caller.storeId }),
@@ -14,13 +15,17 @@ export const orderHandlers = {
 
   async transitionOrder(context, request) {
     const { input, caller } = request;
-    await writeStore(context, request, caller, async (transaction) => {
-      await transitionOrder(
-        transaction,
-        requireOwnRecord(await findOrder(transaction, input.id), caller),
-        input,
-      );
-    });
+    const target = {
+      storeId: caller.storeId,
+      loadFacts: (transaction: Context) =>
+        Promise.all([
+          findOrder(transaction, input.id),
+          affectsStock(input.to) ? loadOrderedProducts(transaction, input.id) : [],
+        ]),
+    };
+    await writeStore(context, request, target, (transaction, [order, products]) =>
+      transitionOrder(transaction, requireOwnRecord(order, caller), products, input),
+    );
     return requireOwnRecord(await findOrder(context, input.id), caller);
   },
 
@@ -29,7 +34,7 @@ export const orderHandlers = {
     await writeStore(context, request, caller, async (transaction) => {
       const { db, store } = transaction;
       const order = requireOwnRecord(await findOrder(transaction, input.id), caller);
-      assertItemMovable(order, await loadOrderedProducts(transaction, order), input);
+      assertItemMovable(order, await loadOrderedProducts(transaction, order.id), input);
       await db
         .updateTable('orderItems')
         .set({ warehouseId: input.warehouseId })

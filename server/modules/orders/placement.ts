@@ -5,15 +5,11 @@ import { getOrderSearchText } from '@midmak/domain/rules/orders';
 import { selectJsonRows } from '../../db/expressions';
 import { markChanged, type StoreTransaction } from '../../writes/storeWrite';
 import { createNotifications } from '../notifications/save';
+import { loadProducts } from '../products/queries';
 import { loadWarehouses } from '../warehouses/queries';
-import { loadOrderedProducts } from './transition';
 
-async function insertOrder(
-  transaction: StoreTransaction,
-  placement: OrderPlacement,
-  plan: OrderPlan,
-): Promise<void> {
-  const { db, storeId, store, now, recordId } = transaction;
+function insertOrder(transaction: StoreTransaction, placement: OrderPlacement, plan: OrderPlan): void {
+  const { storeId, store, now, recordId } = transaction;
   const searchText = getOrderSearchText({ number: plan.number, buyerName: placement.buyerName });
   const items = selectJsonRows(
     plan.items.map((item, itemIndex) => ({ ...item, itemIndex })),
@@ -29,7 +25,7 @@ async function insertOrder(
       unitPrice: 'numeric',
     },
   );
-  await sql`
+  transaction.sendStatement(sql`
     with new_order as (
       insert into orders (
         id, store_id, revision, external_id, number, status, created_at, search_text,
@@ -49,17 +45,19 @@ async function insertOrder(
       select source.*, ${storeId}, ${recordId} from ${items}
     )
     update stores set order_count = order_count + 1 where id = ${storeId}
-  `.execute(db);
+  `);
 }
 
 export async function placeOrder(transaction: StoreTransaction, placement: OrderPlacement): Promise<void> {
-  const plan = planOrderPlacement(placement, {
-    products: await loadOrderedProducts(transaction, placement),
-    warehouses: await loadWarehouses(transaction, transaction.storeId),
-    orderCount: transaction.store.orderCount,
-  });
-  await insertOrder(transaction, placement, plan);
-  await createNotifications(transaction, [
+  const { storeId, store } = transaction;
+  const productIds = placement.items.map((item) => item.productId);
+  const [products, warehouses] = await Promise.all([
+    loadProducts(transaction, storeId, productIds),
+    loadWarehouses(transaction, storeId),
+  ]);
+  const plan = planOrderPlacement(placement, { products, warehouses, orderCount: store.orderCount });
+  insertOrder(transaction, placement, plan);
+  createNotifications(transaction, [
     { kind: 'new_order', recordId: transaction.recordId, orderNumber: plan.number, amount: plan.total },
   ]);
   markChanged(transaction, 'orders', 'home');

@@ -6,6 +6,7 @@ import type { Context, ModuleHandlers } from '../../context';
 import { markChanged, writeStore } from '../../writes/storeWrite';
 import { appendLedgerEntries } from '../finance/save';
 import { createNotifications } from '../notifications/save';
+import { loadOrderedProducts } from '../products/queries';
 import { placeOrder } from './placement';
 import { findOrder, listOrders } from './queries';
 import { transitionOrder } from './transition';
@@ -32,8 +33,9 @@ export const platformOrderHandlers = {
     const { storeId } = await getOrder(context, id);
     await writeStore(context, request, { storeId }, async (transaction) => {
       const order = await getOrder(transaction, id);
-      await transitionOrder(transaction, order, createAbortTransition(order, reason));
-      await createNotifications(transaction, [
+      const products = await loadOrderedProducts(transaction, id);
+      await transitionOrder(transaction, order, products, createAbortTransition(order, reason));
+      createNotifications(transaction, [
         { kind: 'order_cancelled', recordId: id, orderNumber: order.number, reason },
       ]);
     });
@@ -58,7 +60,7 @@ export const platformOrderHandlers = {
           .set({ refundedAmount, revision: transaction.store.revision })
           .where('id', '=', id)
           .execute();
-        await appendLedgerEntries(transaction, ledgerEntries);
+        appendLedgerEntries(transaction, ledgerEntries);
         markChanged(transaction, 'orders');
       },
     );

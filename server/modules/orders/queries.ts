@@ -5,8 +5,8 @@ import type { Page, PageInput } from '@midmak/domain/contract/route';
 import { buildUploadUrl } from '@midmak/domain/contract/urls';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
-import { formatTimestamp, matchesSearch } from '../../db/expressions';
-import { fetchPage, mapPage } from '../../db/pagination';
+import { formatTimestamp, getSearchPatterns, isInSubquery, matchesSearch } from '../../db/expressions';
+import { cutPage, getPageBounds, limitToPage, mapPage, type PageBounds } from '../../db/pagination';
 import { precompile } from '../../db/precompile';
 import type { DB } from '../../db/schema.generated';
 
@@ -72,13 +72,22 @@ export async function findOrder(context: Context, id: string): Promise<OrderDeta
   return row && mapOrderRow(context, row);
 }
 
-export async function listOrders(
-  context: Context,
-  filter: OrderFilter & PageInput & { storeId?: string },
-): Promise<Page<Order>> {
-  let query = selectOrders(context.db);
-  if (filter.storeId) query = query.where('storeId', '=', filter.storeId);
-  if (filter.status) query = query.where('status', '=', filter.status);
-  if (filter.q) query = query.where(matchesSearch(filter.q));
-  return mapPage(await fetchPage(query, 'orders', filter), (row) => mapOrderRow(context, row));
+type ListFilter = OrderFilter & { storeId?: string };
+type PageParams = Omit<ListFilter, 'q'> & PageBounds & { searchPatterns?: string[] };
+
+/** The inner query reads an index alone, so orders that do not match cost no table access. */
+const selectOrderPage = precompile<PageParams>()((db, param, hasParam) => {
+  let ids = db.selectFrom('orders').select('id');
+  if (hasParam('storeId')) ids = ids.where('storeId', '=', param('storeId'));
+  if (hasParam('status')) ids = ids.where('status', '=', param('status'));
+  if (hasParam('searchPatterns')) ids = ids.where(matchesSearch(param('searchPatterns')));
+  return selectOrders(db)
+    .where(isInSubquery('id', limitToPage(ids, 'orders', param)))
+    .orderBy('sequence', 'desc');
+});
+
+export async function listOrders(context: Context, filter: ListFilter & PageInput): Promise<Page<Order>> {
+  const searchPatterns = getSearchPatterns(filter.q);
+  const rows = await selectOrderPage(context.db, { ...filter, ...getPageBounds(filter), searchPatterns });
+  return mapPage(cutPage(rows, filter), (row) => mapOrderRow(context, row));
 }

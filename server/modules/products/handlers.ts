@@ -10,7 +10,8 @@ import { findProductsWithOpenOrders } from '../orders/openOrders';
 import { requireOwnRecord } from '../ownership';
 import { claimUploads } from '../uploads/queries';
 import { loadWarehouses } from '../warehouses/queries';
-import { findProduct, getProduct, isSkuTaken, listProducts } from './queries';
+import { listProducts } from './list';
+import { findProduct, getProduct, isSkuTaken } from './queries';
 import { addToProductCount, saveProductChanges } from './save';
 import { updateProduct } from './update';
 
@@ -37,7 +38,7 @@ export const productHandlers = {
         hasOpenOrders: false,
       });
       await claimUploads(transaction, after.photoIds, 'product', 'photoIds');
-      await saveProductChanges(transaction, [{ before: null, after }], { reason: 'created' });
+      saveProductChanges(transaction, [{ before: null, after }], { reason: 'created' });
     });
     return requireOwnRecord(await findProduct(context, input.id ?? recordId), caller);
   },
@@ -57,13 +58,13 @@ export const productHandlers = {
         before,
         (await findProductsWithOpenOrders(transaction, [id])).has(id),
       );
-      await saveProductChanges(transaction, [{ before, after }], { reason: 'deleted' });
+      saveProductChanges(transaction, [{ before, after }], { reason: 'deleted' });
       await transaction.db
         .updateTable('products')
         .set({ deletedAt: transaction.now })
         .where('id', '=', id)
         .execute();
-      await addToProductCount(transaction, -1);
+      addToProductCount(transaction, -1);
     });
     return requireOwnRecord(await findProduct(context, id), request.caller);
   },

@@ -1,13 +1,11 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { requireRecord } from '@midmak/domain/contract/errors';
-import type { Product, ProductFilter, StockLine } from '@midmak/domain/contract/products';
-import type { Page, PageInput } from '@midmak/domain/contract/route';
+import type { Product, StockLine } from '@midmak/domain/contract/products';
 import { deriveProductFields, getSkuKey } from '@midmak/domain/rules/products';
 import { getStockLineId } from '@midmak/domain/rules/stockLines';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
-import { isAnyOf, matchesSearch } from '../../db/expressions';
-import { fetchPage, mapPage } from '../../db/pagination';
+import { isAnyOf, isInSubquery } from '../../db/expressions';
 import { precompile } from '../../db/precompile';
 import type { DB } from '../../db/schema.generated';
 
@@ -78,6 +76,16 @@ export async function loadProducts(
     .map((row) => mapProductRow(context, row));
 }
 
+const selectProductsByOrderId = precompile<{ orderId: string }>()((db, param) => {
+  const productIds = db.selectFrom('orderItems').select('productId').where('orderId', '=', param('orderId'));
+  return selectProducts(db).where(isInSubquery('id', productIds));
+});
+
+export async function loadOrderedProducts(context: Context, orderId: string): Promise<Product[]> {
+  const rows = await selectProductsByOrderId(context.db, { orderId });
+  return rows.map((row) => mapProductRow(context, row));
+}
+
 export async function getProduct(context: Context, storeId: string, id: string): Promise<Product> {
   return requireRecord((await loadProducts(context, storeId, [id]))[0]);
 }
@@ -96,25 +104,4 @@ export async function isSkuTaken(
     .where('deletedAt', 'is', null)
     .executeTakeFirst();
   return owner !== undefined && owner.id !== product.id;
-}
-
-export async function listProducts(
-  context: Context,
-  filter: ProductFilter & PageInput & { storeId?: string; isPublished?: boolean },
-): Promise<Page<Product>> {
-  let query = selectProducts(context.db).where('deletedAt', 'is', null);
-  if (filter.storeId) query = query.where('storeId', '=', filter.storeId);
-  if (filter.isPublished) query = query.where('status', '=', 'published');
-  if (filter.status) query = query.where('displayStatus', '=', filter.status);
-  if (filter.category) query = query.where('category', '=', filter.category);
-  if (filter.lowStock) query = query.where(sql<boolean>`is_low_stock`);
-  if (filter.q) query = query.where(matchesSearch(filter.q));
-  if (filter.warehouseId) {
-    const linkedIds = context.db
-      .selectFrom('stockLines')
-      .select('productId')
-      .where('warehouseId', '=', filter.warehouseId);
-    query = query.where('id', 'in', linkedIds);
-  }
-  return mapPage(await fetchPage(query, 'products', filter), (row) => mapProductRow(context, row));
 }

@@ -12,54 +12,49 @@ import { buildAvailabilityUpdate, buildProductUpsert } from './statements';
 /** The number of products that a bulk write loads and saves at a time, which bounds its memory. */
 export const PRODUCT_BATCH_SIZE = 2500;
 
-export async function announceProductChanges(
-  transaction: StoreTransaction,
-  changedIds: readonly string[],
-): Promise<void> {
+export function announceProductChanges(transaction: StoreTransaction, changedIds: readonly string[]): void {
   markChanged(transaction, 'catalogue');
   for (const productIds of splitIntoChunks(changedIds, PRODUCT_BATCH_SIZE)) {
-    await queueWebhook(transaction, 'product.changed', { productIds });
+    queueWebhook(transaction, 'product.changed', { productIds });
   }
 }
 
-export async function addToProductCount(transaction: StoreTransaction, delta: number): Promise<void> {
+export function addToProductCount(transaction: StoreTransaction, delta: number): void {
   if (delta === 0) return;
-  await transaction.db
-    .updateTable('stores')
-    .set((eb) => ({ productCount: eb('productCount', '+', delta) }))
-    .where('id', '=', transaction.storeId)
-    .execute();
+  transaction.sendStatement(
+    sql`update stores set product_count = product_count + ${delta} where id = ${transaction.storeId}`,
+  );
 }
 
-async function saveChanges(
+function saveChanges(
   transaction: StoreTransaction,
   changes: readonly ProductChange[],
   cause: MovementCause,
   buildProductWrite: typeof buildProductUpsert,
-): Promise<void> {
+): void {
   if (changes.length === 0) return;
   const products = changes.map((change) => change.after);
   const diffs = changes.flatMap(({ before, after }) => diffStockLines(before, after));
-  await sql`${buildStockWrites(transaction, diffs, cause)} ${buildProductWrite(transaction, products)}`.execute(
-    transaction.db,
+  transaction.sendStatement(
+    sql`${buildStockWrites(transaction, diffs, cause)} ${buildProductWrite(transaction, products)}`,
   );
 
   if (changes.some(affectsLowStockCount)) markChanged(transaction, 'home');
-  await createNotifications(transaction, describeLowStock(changes));
-  await announceProductChanges(
+  createNotifications(transaction, describeLowStock(changes));
+  announceProductChanges(
     transaction,
     products.map((product) => product.id),
   );
 }
 
 /** Saves new and changed products with their stock lines, in one statement. */
-export async function saveProductChanges(
+export function saveProductChanges(
   transaction: StoreTransaction,
   changes: readonly ProductChange[],
   cause: MovementCause,
-): Promise<void> {
-  await saveChanges(transaction, changes, cause, buildProductUpsert);
-  await addToProductCount(transaction, changes.filter((change) => !change.before).length);
+): void {
+  saveChanges(transaction, changes, cause, buildProductUpsert);
+  addToProductCount(transaction, changes.filter((change) => !change.before).length);
 }
 
 /** Saves changes that touch stock lines and no other field. */
@@ -67,6 +62,6 @@ export function saveStockChanges(
   transaction: StoreTransaction,
   changes: readonly ProductChange[],
   cause: MovementCause,
-): Promise<void> {
+): void {
   return saveChanges(transaction, changes, cause, buildAvailabilityUpdate);
 }

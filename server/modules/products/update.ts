@@ -21,5 +21,5 @@ export async function updateProduct(transaction: StoreTransaction, update: Produ
     planProductUpdate(before, update, facts),
   );
   await claimUploads(transaction, update.photoIds ?? [], 'product', 'photoIds');
-  await saveProductChanges(transaction, [{ before, after }], { reason: 'counted' });
+  saveProductChanges(transaction, [{ before, after }], { reason: 'counted' });
 }

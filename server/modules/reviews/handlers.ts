@@ -24,7 +24,7 @@ async function markReviewRead(
       .set({ readBySeller: true, readRevision, reply })
       .where('id', '=', id)
       .execute();
-    if (reply) await queueWebhook(transaction, 'review.replied', { reviewId: id, productId });
+    if (reply) queueWebhook(transaction, 'review.replied', { reviewId: id, productId });
     markChanged(transaction, 'reviews', 'home');
   });
   return requireOwnRecord(await findReview(context, input.id), caller);
@@ -67,8 +67,8 @@ export const reviewHandlers = {
         .set({ ratingAvg, ratingCount, revision: store.revision })
         .where('id', '=', productId)
         .execute();
-      await announceProductChanges(transaction, [productId]);
-      await createNotifications(transaction, [{ kind: 'review', recordId, stars, nameAr, nameEn }]);
+      announceProductChanges(transaction, [productId]);
+      createNotifications(transaction, [{ kind: 'review', recordId, stars, nameAr, nameEn }]);
       markChanged(transaction, 'reviews', 'home');
     });
     return requireRecord(await findReview(context, id));

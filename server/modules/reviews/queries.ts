@@ -1,10 +1,11 @@
-import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { RatingSummary, Review } from '@midmak/domain/contract/reviews';
 import type { Page } from '@midmak/domain/contract/route';
 import type { ParsedInput } from '@midmak/domain/contract/routes';
 import { cutReviewPage, decodeReviewCursor } from '@midmak/domain/rules/reviewPaging';
 import { summarizeRatings } from '@midmak/domain/rules/reviews';
 import type { Context } from '../../context';
+import { isInSubquery } from '../../db/expressions';
 import { fetchPage } from '../../db/pagination';
 import type { DB } from '../../db/schema.generated';
 
@@ -49,16 +50,27 @@ export async function listReviewsUnreadFirst(
     .where('id', '=', filter.storeId)
     .executeTakeFirstOrThrow();
   const { baseRevision, unreadBefore, readBefore } = decodeReviewCursor(filter.cursor, store.revision);
-  const fetchGroup = (isInGroup: RawBuilder<SqlBool>, before: number): Promise<Review[]> =>
-    selectReviews(context, filter)
-      .where(isInGroup)
-      .where('reviews.sequence', '<', before)
+  const selectIds = (condition: RawBuilder<SqlBool>, before: number): Expression<unknown> =>
+    filterReviews(context, filter)
+      .select('id')
+      .where(condition)
+      .where('sequence', '<', before)
+      .orderBy('sequence', 'desc')
+      .limit(filter.limit + 1);
+  const fetchReviews = (ids: Expression<unknown>): Promise<Review[]> =>
+    selectReviews(context, {})
+      .where(isInSubquery('reviews.id', ids))
       .orderBy('reviews.sequence', 'desc')
-      .limit(filter.limit + 1)
       .execute();
 
-  const unread = await fetchGroup(sql`(not read_by_seller or read_revision > ${baseRevision})`, unreadBefore);
-  const read = await fetchGroup(sql`(read_by_seller and read_revision <= ${baseRevision})`, readBefore);
+  // These are few, and ordering them in SQL would scan the store's reviews in that order.
+  const newlyReadIds = filterReviews(context, filter).select('id').where('readRevision', '>', baseRevision);
+  const unreadIds = selectIds(sql`not read_by_seller`, unreadBefore);
+  const candidates = await fetchReviews(sql`${unreadIds} union all ${newlyReadIds}`);
+  const unread = candidates.filter((review) => review.sequence < unreadBefore);
+  const read = await fetchReviews(
+    selectIds(sql`read_by_seller and read_revision <= ${baseRevision}`, readBefore),
+  );
   return cutReviewPage({ unread, read }, filter.limit, baseRevision);
 }
 

@@ -23,7 +23,7 @@ async function rankSoldProducts({ db }: Context, storeId: string, firstDate: str
       union all
       (select sold.*, 'runningOut', available_quantity::float / sold_quantity as sort_key
         from sold join products on products.id = product_id
-        where store_id = ${storeId} and status = 'published'
+        where store_id = ${storeId} and status = 'published' and deleted_at is null and sequence is not null
         order by sort_key, product_id limit ${RANKING_SIZE})
     )
     select ranking, product_id, sold_quantity, amount, name_ar, name_en, unit, available_quantity

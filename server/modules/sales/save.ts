@@ -4,9 +4,10 @@ import { getStoreDate } from '@midmak/domain/rules/time';
 import type { StoreTransaction } from '../../writes/storeWrite';
 
 /** Adds an order that is delivered now to the daily totals. */
-export async function recordSale({ db, storeId, store, now }: StoreTransaction, order: Order): Promise<void> {
+export function recordSale(transaction: StoreTransaction, order: Order): void {
+  const { storeId, store, now } = transaction;
   const date = getStoreDate(now, store.currency);
-  await sql`
+  transaction.sendStatement(sql`
     with by_product as (
       insert into daily_product_sales as saved (store_id, date, product_id, quantity, amount)
       select ${storeId}, ${date}, product_id, sum(qty), sum(qty * unit_price)
@@ -18,5 +19,5 @@ export async function recordSale({ db, storeId, store, now }: StoreTransaction, 
     values (${storeId}, ${date}, ${order.total}, 1)
     on conflict (store_id, date) do update set
       amount = saved.amount + excluded.amount, order_count = saved.order_count + 1
-  `.execute(db);
+  `);
 }

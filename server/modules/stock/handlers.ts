@@ -39,13 +39,14 @@ async function runStockCommand(
   command: StockCommand,
 ): Promise<Product> {
   const { productId } = request.input;
-  await writeStore(context, request, request.caller, async (transaction) => {
-    const before = await getProduct(transaction, transaction.storeId, productId);
+  const { storeId } = request.caller;
+  const loadFacts = (transaction: Context): Promise<Product> => getProduct(transaction, storeId, productId);
+  await writeStore(context, request, { storeId, loadFacts }, async (transaction, before) => {
     const warehouses = await getWarehouseStates(transaction, before, command);
     const after = await planWithReservations(transaction, productId, command.lines, () =>
       command.plan(before, warehouses),
     );
-    await saveStockChanges(transaction, [{ before, after }], command.cause);
+    saveStockChanges(transaction, [{ before, after }], command.cause);
   });
   return requireOwnRecord(await findProduct(context, productId), request.caller);
 }

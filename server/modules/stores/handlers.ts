@@ -12,7 +12,7 @@ export const storeHandlers = {
 
   async createStore(context, request) {
     const fields = planStoreSave(null, request.input);
-    const storeId = await writeOnce(context, request, async (db, id) => {
+    const storeId = await writeOnce(context, request, async ({ db }, id) => {
       const inserted = await db
         .insertInto('stores')
         .values({ ...fields, id, ownerUid: request.caller.userId, createdAt: context.getNow() })

@@ -53,7 +53,7 @@ export const ticketHandlers = {
         await saveTicketState(transaction, id, planAgentMessage(ticket, request.input, transaction.now));
         if (body)
           await appendMessage(transaction, { ticketId: id, authorRole: 'agent', body, attachmentIds: [] });
-        await createNotifications(transaction, [{ kind: 'ticket_reply', recordId: id, subject }]);
+        createNotifications(transaction, [{ kind: 'ticket_reply', recordId: id, subject }]);
       },
     );
     return requireRecord(await findTicket(context, id));

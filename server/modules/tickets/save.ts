@@ -17,7 +17,7 @@ export async function appendMessage(transaction: StoreTransaction, message: NewM
     .values({ ...message, id: messageId, storeId, at: now })
     .execute();
   if (message.authorRole === 'seller') {
-    await queueWebhook(transaction, 'ticket.message_created', { ticketId: message.ticketId, messageId });
+    queueWebhook(transaction, 'ticket.message_created', { ticketId: message.ticketId, messageId });
   }
 }
 

@@ -36,7 +36,7 @@ async function storeUpload(context: Context, request: ApiRequest<'createUpload'>
   const storedId = await writeOnce(
     context,
     request,
-    async (db) => {
+    async ({ db }) => {
       await db.insertInto('uploads').values(row).execute();
       await db.deleteFrom('pendingUploads').where('id', '=', id).execute();
     },

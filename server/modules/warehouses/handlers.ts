@@ -42,7 +42,7 @@ async function updateLinkedProducts(
       batch.map((line) => line.productId),
     );
     const changes = products.map((before) => ({ before, after: update(before) }));
-    await saveStockChanges(transaction, changes, { reason: 'counted' });
+    saveStockChanges(transaction, changes, { reason: 'counted' });
   }
 }
 

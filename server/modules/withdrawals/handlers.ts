@@ -54,7 +54,7 @@ export const withdrawalHandlers = {
         .insertInto('withdrawals')
         .values({ ...fields, id: recordId, storeId, createdAt: now })
         .execute();
-      await queueWebhook(transaction, 'withdrawal.requested', {
+      queueWebhook(transaction, 'withdrawal.requested', {
         withdrawalId: recordId,
         amount: fields.amount,
       });
@@ -75,8 +75,8 @@ export const withdrawalHandlers = {
         .set({ status: to, reason })
         .where('id', '=', id)
         .execute();
-      await appendLedgerEntries(transaction, ledgerEntries);
-      await createNotifications(transaction, describeWithdrawalResult({ ...withdrawal, status: to }));
+      appendLedgerEntries(transaction, ledgerEntries);
+      createNotifications(transaction, describeWithdrawalResult({ ...withdrawal, status: to }));
       markChanged(transaction, 'finance', 'home');
     });
     return getWithdrawal(context, id);
