@@ -1,5 +1,6 @@
-import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type AliasedRawBuilder, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import { buildLikePatterns } from '@midmak/domain/rules/text';
+import type { DB } from './schema.generated';
 
 /** `column in (values)` with a single array parameter. */
 export function isAnyOf(
@@ -12,6 +13,16 @@ export function isAnyOf(
 /** `column in (subquery)` as one index lookup for each value, where `in` would be planned as a join. */
 export function isInSubquery(column: string, subquery: Expression<unknown>): RawBuilder<SqlBool> {
   return isAnyOf(column, sql`array(${subquery})`);
+}
+
+/** The row that `idColumn` refers to, for a lateral join. The limit rules out any plan but a lookup by key. */
+export function lookUpRow<Table extends keyof DB>(
+  table: Table,
+  idColumn: string,
+): AliasedRawBuilder<DB[Table], Table> {
+  return sql<DB[Table]>`(select * from ${sql.table(table)} where id = ${sql.ref(idColumn)} limit 1)`.as(
+    table,
+  );
 }
 
 export function getSearchPatterns(query: string | undefined): string[] | undefined {

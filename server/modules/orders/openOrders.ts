@@ -1,7 +1,7 @@
 import { OPEN_ORDER_STATUSES, RESERVING_ORDER_STATUSES } from '@midmak/domain/rules/orders';
 import type { Reservation } from '@midmak/domain/rules/reservations';
 import type { Context } from '../../context';
-import { isAnyOf } from '../../db/expressions';
+import { isAnyOf, lookUpRow } from '../../db/expressions';
 import { markChanged, type StoreTransaction } from '../../writes/storeWrite';
 
 export async function hasOpenOrders({ db }: Context, storeId: string): Promise<boolean> {
@@ -21,7 +21,7 @@ export async function findProductsWithOpenOrders(
 ): Promise<Set<string>> {
   const rows = await db
     .selectFrom('orderItems')
-    .innerJoin('orders', 'orders.id', 'orderItems.orderId')
+    .crossJoinLateral(lookUpRow('orders', 'orderItems.orderId'))
     .select('productId')
     .distinct()
     .where(isAnyOf('productId', productIds))
@@ -33,7 +33,7 @@ export async function findProductsWithOpenOrders(
 export function listReservations({ db }: Context, productId: string): Promise<Reservation[]> {
   return db
     .selectFrom('orderItems')
-    .innerJoin('orders', 'orders.id', 'orderItems.orderId')
+    .crossJoinLateral(lookUpRow('orders', 'orderItems.orderId'))
     .select(['warehouseId', 'number as orderNumber'])
     .where('productId', '=', productId)
     .where(isAnyOf('status', RESERVING_ORDER_STATUSES))

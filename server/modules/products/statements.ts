@@ -11,15 +11,23 @@ import { selectJsonRows } from '../../db/expressions';
 import type { Products } from '../../db/schema.generated';
 import type { StoreTransaction } from '../../writes/storeWrite';
 
-export function deriveProductColumns(
-  product: ProductState,
-): Pick<Products, 'skuKey' | 'searchText' | 'displayStatus' | 'isLowStock' | 'availableQuantity'> {
+type AvailabilityColumns = Pick<Products, 'displayStatus' | 'isLowStock' | 'availableQuantity'>;
+
+function deriveAvailabilityColumns(product: ProductState): AvailabilityColumns {
   return {
-    skuKey: getSkuKey(product.sku),
-    searchText: getProductSearchText(product),
     displayStatus: getDisplayStatus(product),
     isLowStock: isLowStock(product),
     availableQuantity: getAvailableQuantity(product),
+  };
+}
+
+export function deriveProductColumns(
+  product: ProductState,
+): AvailabilityColumns & Pick<Products, 'skuKey' | 'searchText'> {
+  return {
+    skuKey: getSkuKey(product.sku),
+    searchText: getProductSearchText(product),
+    ...deriveAvailabilityColumns(product),
   };
 }
 
@@ -69,16 +77,16 @@ export function buildAvailabilityUpdate(
   transaction: StoreTransaction,
   products: readonly ProductState[],
 ): RawBuilder<unknown> {
+  const columnsById = Object.fromEntries(
+    products.map((product) => [product.id, deriveAvailabilityColumns(product)]),
+  );
   return sql`
     update products set
-      display_status = source.display_status, is_low_stock = source.is_low_stock,
-      available_quantity = source.available_quantity, revision = ${transaction.store.revision}
-    from unnest(
-      ${products.map((product) => product.id)}::uuid[],
-      ${products.map(getDisplayStatus)}::product_display_status[],
-      ${products.map(isLowStock)}::boolean[],
-      ${products.map(getAvailableQuantity)}::integer[]
-    ) as source (id, display_status, is_low_stock, available_quantity)
-    where products.id = source.id
+      revision = ${transaction.store.revision},
+      (display_status, is_low_stock, available_quantity) = (
+        select * from jsonb_to_record(${JSON.stringify(columnsById)}::jsonb -> id::text)
+          as source("displayStatus" product_display_status, "isLowStock" boolean, "availableQuantity" integer)
+      )
+    where id = any(${Object.keys(columnsById)})
   `;
 }

@@ -5,7 +5,7 @@ import type { ParsedInput } from '@midmak/domain/contract/routes';
 import { cutReviewPage, decodeReviewCursor } from '@midmak/domain/rules/reviewPaging';
 import { summarizeRatings } from '@midmak/domain/rules/reviews';
 import type { Context } from '../../context';
-import { isInSubquery } from '../../db/expressions';
+import { isInSubquery, lookUpRow } from '../../db/expressions';
 import { fetchPage } from '../../db/pagination';
 import type { DB } from '../../db/schema.generated';
 
@@ -29,7 +29,7 @@ function selectReviews(
   filter: ReviewFilter,
 ): SelectQueryBuilder<DB, 'reviews' | 'products', Review> {
   return filterReviews(context, filter)
-    .innerJoin('products', 'products.id', 'reviews.productId')
+    .crossJoinLateral(lookUpRow('products', 'reviews.productId'))
     .select(['reviews.id', 'reviews.storeId', 'reviews.sequence', 'productId', 'stars', 'text'])
     .select(['buyerDisplay', 'reply', 'readBySeller', 'createdAt'])
     .select(['nameAr as productNameAr', 'nameEn as productNameEn']);

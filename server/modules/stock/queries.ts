@@ -2,6 +2,7 @@ import type { Page } from '@midmak/domain/contract/route';
 import type { ParsedInput } from '@midmak/domain/contract/routes';
 import type { StockMovement } from '@midmak/domain/contract/stock';
 import type { Context } from '../../context';
+import { lookUpRow } from '../../db/expressions';
 import { fetchPage } from '../../db/pagination';
 
 export function listStockMovements(
@@ -11,9 +12,9 @@ export function listStockMovements(
 ): Promise<Page<StockMovement>> {
   let query = db
     .selectFrom('stockMovements')
-    .innerJoin('products', 'products.id', 'stockMovements.productId')
-    .innerJoin('warehouses', 'warehouses.id', 'stockMovements.warehouseId')
-    .leftJoin('orders', 'orders.id', 'stockMovements.orderId')
+    .crossJoinLateral(lookUpRow('products', 'stockMovements.productId'))
+    .crossJoinLateral(lookUpRow('warehouses', 'stockMovements.warehouseId'))
+    .leftJoinLateral(lookUpRow('orders', 'stockMovements.orderId'), (join) => join.onTrue())
     .select(['stockMovements.id', 'productId', 'warehouseId', 'reason', 'stockMovements.note', 'orderId'])
     .select(['quantityBefore', 'quantityAfter', 'byUid', 'at', 'nameAr', 'nameEn', 'unit'])
     .select(['warehouses.name as warehouseName', 'orders.number as orderNumber', 'stockMovements.sequence'])
