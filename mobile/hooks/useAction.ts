@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode, isRejection } from '@/services/api/errors';
 import { describeError } from '@/services/errorText';
-import { showToast } from '@/services/feedback';
+import { hideToast, showToast } from '@/services/feedback';
 
 export interface Action<Args extends unknown[]> {
   run: (...args: Args) => Promise<void>;
@@ -16,11 +16,14 @@ export function useAction<Args extends unknown[]>(
   const { t } = useTranslation();
   const [isPending, setIsPending] = useState(false);
   const isRunning = useRef(false);
+  const hasFailureToast = useRef(false);
 
   async function run(...args: Args): Promise<void> {
     if (isRunning.current) return;
     isRunning.current = true;
     setIsPending(true);
+    if (hasFailureToast.current) hideToast();
+    hasFailureToast.current = false;
     try {
       await perform(...args);
     } catch (error) {
@@ -30,6 +33,7 @@ export function useAction<Args extends unknown[]>(
         ? undefined
         : { label: t('common.retry'), onPress: () => void run(...args) };
       showToast({ tone: 'red', title: describeError(t, error), action });
+      hasFailureToast.current = true;
     } finally {
       isRunning.current = false;
       setIsPending(false);

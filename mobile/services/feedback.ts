@@ -36,6 +36,10 @@ export function showToast(content: ToastContent): void {
   announceOnIos([content.title, content.message].join(' '));
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 export function showSuccess(title: string): void {
   // A device without a haptic engine rejects.
   notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);

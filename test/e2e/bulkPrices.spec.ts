@@ -12,7 +12,7 @@ async function importRebar(seller, productCount) {
   });
 }
 
-test('150 rebar prices rise by 50.00 in at most 8 taps from Home', async ({ app, page, seller }) => {
+test('150 rebar prices rise by 50.00 in 8 taps from Home', async ({ app, page, seller }) => {
   const cement = await createProduct(seller);
   await importRebar(seller, 150);
   await app.signIn(seller.credentials);

@@ -14,9 +14,11 @@ function chooseSheet(app, { name = 'products.csv', buffer }) {
 test('2,000 products go from a sheet to published', async ({ app, seller }) => {
   const warehouse = await createWarehouse(seller);
   const rows = Array.from({ length: 2000 }, (_, index) => `T-${index},بلاط ${index},42.00,م2,50`);
-  await openSheets(app, seller);
+  await app.signIn(seller.credentials);
+  await expect(app.getText(app.t('home.firstProductHint'))).toBeVisible();
+  await pressButtons(app, 'home.importSheet');
   await chooseSheet(app, { buffer: Buffer.from(['الكود,الاسم,السعر,الوحدة,الكمية', ...rows].join('\n')) });
-  await app.getField(app.t('warehouses.warehouse')).selectOption(warehouse.id);
+  await expect(app.getField(app.t('warehouses.warehouse'))).toHaveValue(warehouse.id);
   await pressButtons(app, 'common.preview');
   await expect(getStat(app, 'sheets.kind.create', '2,000')).toBeVisible();
   await pressButtons(

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/services/feedback';
@@ -10,11 +11,19 @@ export function useNotificationBanner(): (notification: Notification) => void {
   const { t } = useTranslation();
   const getText = useNotificationText();
   const openNotification = useOpenNotification();
+  const navigation = useNavigation();
   const shownIds = useRef(new Set<string>());
+
+  function isThreadOpen(ticketId: string): boolean {
+    const params = navigation.getState()?.routes.at(-1)?.params ?? {};
+    return 'ticketId' in params && params.ticketId === ticketId;
+  }
 
   return (notification) => {
     if (shownIds.current.has(notification.id)) return;
     shownIds.current.add(notification.id);
+    // The reply appears in the open thread, so its notification is only marked as read.
+    if (isThreadOpen(notification.content.recordId)) return openNotification(notification);
     showToast({
       ...getText(notification.content),
       tone: KIND_ICONS[notification.content.kind].tone,

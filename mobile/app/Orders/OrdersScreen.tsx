@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Chip, ChipRow } from '@/components/ChipRow';
@@ -26,6 +26,11 @@ export function OrdersScreen({ route, navigation }: TabProps<'Orders'>): ReactNo
     (orderId: string) => navigation.navigate('OrderDetail', { orderId }),
     [navigation],
   );
+
+  // "Select all" must include the oldest orders, which are on the last page.
+  useEffect(() => {
+    if (selection && orders.hasMore && !orders.error) orders.loadMore();
+  });
 
   function showStatus(nextStatus: OrderStatus | undefined, nextSelection: Set<string> | null = null): void {
     navigation.setParams({ status: nextStatus });

@@ -14,7 +14,10 @@ interface PlaceholderProps {
 /** What is shown for a resource with no data: it is loading, has failed or does not exist. */
 export function Placeholder({ resource, ...skeleton }: PlaceholderProps): ReactNode {
   const { t } = useTranslation();
-  if (resource.data === null || hasErrorCode(resource.error, 'not_found')) {
+  // A read fails validation when its link holds a malformed id.
+  const isMissing =
+    hasErrorCode(resource.error, 'not_found') || hasErrorCode(resource.error, 'validation_failed');
+  if (resource.data === null || isMissing) {
     return (
       <EmptyState icon="file-tray-outline" title={t('common.notFound')} message={t('errors.not_found')} />
     );
