@@ -171,10 +171,25 @@ describe('an edit rejected online', () => {
     expect(phone.session.drafts.getDraft('form')).toEqual(fields);
   });
 
-  test('is parked if she has left its screen', async () => {
+  test('is never shown as parked', async () => {
+    const { phone, products } = await openStore(server, 2);
+    const shownErrors = new Set();
+    phone.session.outbox.entries.subscribe(() =>
+      phone.listEntries().forEach(({ error }) => shownErrors.add(error)),
+    );
+
+    await expect(editFields(phone, products[0], { sku: products[1].sku })).rejects.toThrow();
+
+    expect([...shownErrors]).toEqual([null]);
+  });
+
+  test.each([
+    ['she has left its screen', { canShowRejection: () => false }],
+    ['its form has stopped waiting', { responseTimeoutMs: 0 }],
+  ])('is parked if %s', async (_name, options) => {
     const { phone, products } = await openStore(server, 2);
 
-    await editFields(phone, products[0], { sku: products[1].sku }, { canShowRejection: () => false });
+    await editFields(phone, products[0], { sku: products[1].sku }, options);
     await phone.syncNow();
 
     expect(phone.listEntries()).toMatchObject([{ error: { code: 'sku_taken' } }]);

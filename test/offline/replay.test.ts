@@ -212,7 +212,9 @@ test('a kill at any statement leaves a receipt either in its draft or applied on
     phone.session.drafts.setDraft(note, { quantity: '1' });
     await phone.listProducts();
     const kill = phone.killAfter(statementCount).then(() => true);
-    const save = adjustStock(phone, product, 1, { note, draftKey: note }).then(() => false);
+    const save = adjustStock(phone, product, 1, { note, draftKey: note, responseTimeoutMs: 0 })
+      .then(phone.session.sync.runSync)
+      .then(() => false);
     wasKilled = await Promise.race([kill, save]);
 
     await phone.restart();

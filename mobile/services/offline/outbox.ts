@@ -19,10 +19,15 @@ interface OutboxOptions {
 /** The caller's own write, which commits or fails together with the outbox's. */
 type ExtraWrite = (transaction: SqlExecutor) => Promise<void>;
 
+/** Runs in the transaction that records a rejection. If it resolves with true, the entry is deleted, not parked. */
+type RejectionHandler = (transaction: SqlExecutor, error: ErrorBody) => Promise<boolean>;
+
 /** One user's queued edits. Each method is one transaction that also updates the product in the mirror. */
 export interface Outbox {
   /** Oldest first. */
   entries: Observable<OutboxEntry[]>;
+  /** By idempotency key. None is called for a conflict, or for an entry that has later ones behind it. */
+  rejectionHandlers: Map<string, RejectionHandler>;
   /** Reads the entries, and applies them to the mirror. */
   loadEntries(): Promise<void>;
   /**
@@ -34,7 +39,7 @@ export interface Outbox {
   replaceEdit(entry: OutboxEntry, edit: Edit, error: ErrorBody | null): Promise<unknown>;
   retryEntry(entry: OutboxEntry): Promise<unknown>;
   /** Discarding the creation of a product also discards its later edits. */
-  discardEntry(entry: OutboxEntry, extraWrite?: ExtraWrite): Promise<void>;
+  discardEntry(entry: OutboxEntry): Promise<void>;
   /** Call right before the request. Resolves with false if the entry has been discarded. */
   markSent(entry: OutboxEntry, baseProduct: Product | undefined): Promise<boolean>;
   completeEntry(entry: OutboxEntry, serverProduct: Product | null): Promise<void>;
@@ -45,6 +50,7 @@ type EntryChange<Result = void> = (sql: SqlExecutor, productEntries: OutboxEntry
 
 export function createOutbox({ database, userId, createId, onProductsChanged }: OutboxOptions): Outbox {
   const entries = createObservable<OutboxEntry[]>([]);
+  const rejectionHandlers = new Map<string, RejectionHandler>();
 
   /** `serverProduct` is undefined to keep the mirror's copy. */
   async function changeEntries<Result>(
@@ -103,6 +109,7 @@ export function createOutbox({ database, userId, createId, onProductsChanged }: 
 
   return {
     entries,
+    rejectionHandlers,
 
     async loadEntries() {
       const result = await database.runTransaction(async (sql) => {
@@ -141,12 +148,11 @@ export function createOutbox({ database, userId, createId, onProductsChanged }: 
     markSent: (entry, baseProduct) =>
       changeStoredEntry(entry, (stored) => ({ ...stored, isSent: true, baseProduct })),
 
-    discardEntry: (entry, extraWrite) =>
+    discardEntry: (entry) =>
       changeEntries(entry.product.id, async (sql, productEntries) => {
         const isCreation =
           entry.edit.route === 'createProduct' && productEntries[0]?.sequence === entry.sequence;
         await deleteEntries(sql, isCreation ? productEntries : [entry]);
-        await extraWrite?.(sql);
       }),
 
     completeEntry: (entry, serverProduct) =>
@@ -156,10 +162,14 @@ export function createOutbox({ database, userId, createId, onProductsChanged }: 
       const failedEntry = { ...entry, error, isSent: undefined, baseProduct: undefined };
       const markFailed: EntryChange = async (sql, productEntries) => {
         if (productEntries[0]?.sequence !== entry.sequence) return;
-        // She is asked once, about her latest value, instead of once for each value that she passed through.
-        if (hasConflict(failedEntry) && productEntries.length > 1)
-          await mergeEntries(sql, productEntries, failedEntry);
-        else await updateEntry(sql, failedEntry);
+        const isOnlyEntry = productEntries.length === 1;
+        if (hasConflict(failedEntry)) {
+          // She is asked once, about her latest value, instead of once for each value that she passed through.
+          if (!isOnlyEntry) return mergeEntries(sql, productEntries, failedEntry);
+        } else if (isOnlyEntry && (await rejectionHandlers.get(entry.idempotencyKey)?.(sql, error))) {
+          return deleteEntries(sql, productEntries);
+        }
+        await updateEntry(sql, failedEntry);
       };
       return changeEntries(entry.product.id, markFailed, serverProduct);
     },

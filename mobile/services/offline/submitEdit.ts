@@ -1,4 +1,4 @@
-import { ApiError } from '@midmak/domain/contract/errors';
+import { ApiError, type ErrorBody } from '@midmak/domain/contract/errors';
 import type { ProductState, ProductUpdate } from '@midmak/domain/contract/products';
 import { isEmptyUpdate } from '@midmak/domain/rules/productUpdates';
 import type { SqlExecutor } from '../database/localDatabase';
@@ -32,19 +32,22 @@ export interface SubmitOptions {
   onQueued?: () => void;
   /** Whether the caller is still on the screen to show a rejection. Otherwise the edit is parked. */
   canShowRejection?: () => boolean;
-}
-
-function listProductEntries(outbox: Outbox, productId: string): OutboxEntry[] {
-  return outbox.entries.getValue().filter((entry) => entry.product.id === productId);
+  responseTimeoutMs?: number;
 }
 
 export function findFirstEntry(outbox: Outbox, productId: string): OutboxEntry | undefined {
-  return listProductEntries(outbox, productId)[0];
+  return outbox.entries.getValue().find((entry) => entry.product.id === productId);
 }
 
-function waitForResponse({ outbox, sync }: Submitter, productId: string): Promise<void> {
+function getOutcome(firstEntry: OutboxEntry | undefined): EditOutcome {
+  if (!firstEntry) return 'synced';
+  if (!firstEntry.error) return 'queued';
+  return hasConflict(firstEntry) ? 'conflict' : 'parked';
+}
+
+function waitForResponse({ outbox, sync }: Submitter, productId: string, timeoutMs: number): Promise<void> {
   return new Promise((resolve) => {
-    const timer = setTimeout(stopWaiting, RESPONSE_TIMEOUT_MS);
+    const timer = setTimeout(stopWaiting, timeoutMs);
     const unsubscribe = outbox.entries.subscribe(() => {
       const entry = findFirstEntry(outbox, productId);
       if (!entry || entry.error) stopWaiting();
@@ -66,7 +69,12 @@ export async function submitEdit(
   submitter: Submitter,
   product: ProductState,
   edit: Edit,
-  { draftKey, onQueued, canShowRejection = () => true }: SubmitOptions = {},
+  {
+    draftKey,
+    onQueued,
+    canShowRejection = () => true,
+    responseTimeoutMs = RESPONSE_TIMEOUT_MS,
+  }: SubmitOptions = {},
 ): Promise<EditOutcome> {
   const { database, drafts, outbox, sync, isOnline } = submitter;
   const draft = draftKey && drafts.getDraft(draftKey);
@@ -90,18 +98,24 @@ export async function submitEdit(
   }
   onQueued?.();
 
-  if (isOnline.getValue()) await waitForResponse(submitter, product.id);
-  else void sync.runSync();
+  let rejection: ApiError | undefined;
+  async function returnToDraft(transaction: SqlExecutor, error: ErrorBody): Promise<boolean> {
+    if (!canShowRejection()) return false;
+    rejection = new ApiError(error.code, error);
+    restoreDraft();
+    await flushDraft(transaction);
+    return true;
+  }
 
-  const [entry, laterEntry] = listProductEntries(outbox, product.id);
-  if (!entry) return 'synced';
-  if (!entry.error) return 'queued';
-  if (hasConflict(entry)) return 'conflict';
-  if (entry.idempotencyKey !== idempotencyKey || laterEntry || !canShowRejection()) return 'parked';
-
-  restoreDraft();
-  await outbox.discardEntry(entry, flushDraft);
-  throw new ApiError(entry.error.code, entry.error);
+  if (isOnline.getValue()) {
+    if (idempotencyKey) outbox.rejectionHandlers.set(idempotencyKey, returnToDraft);
+    await waitForResponse(submitter, product.id, responseTimeoutMs);
+    if (idempotencyKey) outbox.rejectionHandlers.delete(idempotencyKey);
+  } else {
+    void sync.runSync();
+  }
+  if (rejection) throw rejection;
+  return getOutcome(findFirstEntry(outbox, product.id));
 }
 
 /** Replaces a conflicting entry's edit with the seller's decision. It is sent once no conflict remains. */

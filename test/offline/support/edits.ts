@@ -12,10 +12,18 @@ import { saveResolution, submitEdit } from '@midmak/mobile/services/offline/subm
 import { buildStockCount } from '../../support/actions';
 import { buildProductInput } from '../../support/factories';
 
+/** Longer than the app's, so that a loaded machine does not change an outcome. */
+const RESPONSE_TIMEOUT_MS = 60_000;
+
 /** Submits an edit that is built, as on a screen, from the product that the phone shows. */
 async function editShownProduct(phone, product, route, buildInput, options) {
   const shown = await phone.readProduct(product);
-  return submitEdit(phone.session, shown, { route, input: buildInput(shown) }, options);
+  return submitEdit(
+    phone.session,
+    shown,
+    { route, input: buildInput(shown) },
+    { responseTimeoutMs: RESPONSE_TIMEOUT_MS, ...options },
+  );
 }
 
 export function editFields(phone, product, fields, options) {
