@@ -82,7 +82,7 @@ export function ColumnsStep({ sheet, flow }: { sheet: ParsedSheet; flow: ImportF
           })}
         />
       )}
-      <SectionCard>
+      <Section icon="options" title={t('sheets.defaults')} gap={12}>
         {warehouses.length > 0 ? (
           <OptionalPicker
             label={t('warehouses.warehouse')}
@@ -95,7 +95,27 @@ export function ColumnsStep({ sheet, flow }: { sheet: ParsedSheet; flow: ImportF
         ) : (
           <AddWarehouse />
         )}
-      </SectionCard>
+        <Row gap={12} align="flex-end">
+          <OptionalPicker
+            grow
+            label={t('sheets.defaultUnit')}
+            noneLabel={t('common.noValue')}
+            options={UNITS.map((value) => ({ value, label: t(`unit.${value}`) }))}
+            value={options.defaultUnit}
+            onChange={(defaultUnit) => changeOptions({ defaultUnit })}
+          />
+          <PickerField
+            grow
+            label={t('sheets.defaultCategory')}
+            options={CATEGORIES.map((value) => ({ value, label: t(`category.${value}`) }))}
+            value={options.defaultCategory ?? 'other'}
+            onChange={(defaultCategory) => changeOptions({ defaultCategory })}
+          />
+        </Row>
+        <AppText variant="caption" color="secondary">
+          {t('sheets.defaultsHint')}
+        </AppText>
+      </Section>
       <Section icon="grid" title={t('sheets.matchColumns')}>
         <AppText variant="caption" color="secondary">
           {t('sheets.headingRow', { row: preview.headingRow })}
@@ -114,28 +134,6 @@ export function ColumnsStep({ sheet, flow }: { sheet: ParsedSheet; flow: ImportF
             ))}
           </Row>
         ))}
-      </Section>
-      <Section icon="options" title={t('sheets.defaults')}>
-        <AppText variant="caption" color="secondary">
-          {t('sheets.defaultsHint')}
-        </AppText>
-        <Row gap={12} align="flex-end">
-          <OptionalPicker
-            grow
-            label={t('sheets.defaultUnit')}
-            noneLabel={t('common.noValue')}
-            options={UNITS.map((value) => ({ value, label: t(`unit.${value}`) }))}
-            value={options.defaultUnit}
-            onChange={(defaultUnit) => changeOptions({ defaultUnit })}
-          />
-          <PickerField
-            grow
-            label={t('sheets.defaultCategory')}
-            options={CATEGORIES.map((value) => ({ value, label: t(`category.${value}`) }))}
-            value={options.defaultCategory ?? 'other'}
-            onChange={(defaultCategory) => changeOptions({ defaultCategory })}
-          />
-        </Row>
       </Section>
       {warehouses.length > 0 && (
         <Section icon="layers" title={t('stock.title')}>
