@@ -24,7 +24,7 @@ async function fillNewProduct(app) {
   await fillFields(app, {
     'productFields.nameAr': 'أسمنت مقاوم 50 كجم',
     'productFields.sku': 'CEM-50',
-    'productFields.price': '١٥',
+    'productFields.price': '١٥٫٠٠',
   });
   await app.getField(t('productFields.category')).selectOption('cement');
   await app.getField(t('productFields.unit')).selectOption('bag');
@@ -73,7 +73,7 @@ test('a new seller goes from sign-in to a delivered order and its money', async 
     await pressButtons(app, 'media.takePhoto', 'media.capture');
     await expect(app.getButton(t('products.removePhoto', { number: 2 }))).toBeVisible();
     await fillNewProduct(app);
-    await getQuantityField(app, 'السلي').fill('40');
+    await getQuantityField(app, 'السلي').fill('٤٠');
     await getQuantityField(app, 'الخرج').fill('60');
     await pressButtons(app, 'common.save');
 

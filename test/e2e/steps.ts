@@ -1,10 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import { createImage } from '../support/factories';
 
-/** Signs in, then loads the screen at `path`. */
+/** Signs in, then opens `path` through the browser's history, which saves a second start of the app. */
 export async function openScreen(app, seller, path) {
   await app.signIn(seller.credentials);
-  await app.openPath(path);
+  await app.page.waitForURL((url) => url.pathname === '/');
+  await app.page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
 }
 
 /** Presses buttons in order. Each is named by its translation key. */

@@ -3,6 +3,7 @@ import {
   buildUpdate,
   copyProduct,
   getFormValues,
+  getLineValues,
   mapErrorPaths,
   productFormSchema,
 } from '../editor/productForm';
@@ -65,6 +66,16 @@ describe('an edit', () => {
     expect(submitEdit({ shop: { quantity: '0' } }).stockLines).toEqual([
       { warehouseId: 'shop', quantity: 0, lowStockThreshold: 10, expectedQuantity: null },
     ]);
+  });
+
+  test('keeps a line whose warehouse was read after the form opened', () => {
+    const { stockLines, ...fields } = getFormValues(PRODUCT, []);
+    // A field that mounts with no value in the form takes the values of an unlinked line.
+    const values = { ...fields, stockLines: { yard: getLineValues(undefined), ...stockLines } };
+    expect(buildUpdate(PRODUCT, productFormSchema.parse(values), WAREHOUSES)).toMatchObject({
+      stockLines: [],
+      unlinkedWarehouseIds: [],
+    });
   });
 
   test('empties a line that it unlinks', () => {

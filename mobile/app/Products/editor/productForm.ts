@@ -65,7 +65,7 @@ export function getFormValues(
   product: ProductState | null,
   warehouses: readonly WarehouseState[],
 ): ProductFormValues {
-  // A line can reach the mirror before its warehouse does. Left out of the form, it would be saved as unlinked.
+  // `warehouses` may be older than `product`. A line that is left out of the form would be saved as unlinked.
   const linkedIds = product?.stockLines.map((line) => line.warehouseId) ?? [];
   const warehouseIds = [...warehouses.map(({ id }) => id), ...linkedIds];
   return {
