@@ -9,7 +9,14 @@ import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
 import { printDocument, shareDocument } from '@/services/device/documents';
 import { LIMITS } from '@midmak/domain/contract/limits';
-import { callApi, createCacheFile, createPhoto, launchAsSeller, terminateApp } from './support/app';
+import {
+  callApi,
+  createCacheFile,
+  createPhoto,
+  launchAsSeller,
+  launchAsSharedSeller,
+  terminateApp,
+} from './support/app';
 import { findControl, findText, openLink, pressControl, t, typeText } from './support/interactions';
 
 function offerDocument(name, content) {
@@ -17,11 +24,9 @@ function offerDocument(name, content) {
   jest.mocked(getDocumentAsync).mockResolvedValueOnce({ assets: [{ uri, name }] });
 }
 
-async function openAttachmentSheet() {
-  const seller = await launchAsSeller();
-  openLink(`support/${seller.ticket.id}`);
+async function openAttachmentSheet({ ticket }) {
+  openLink(`support/${ticket.id}`);
   await pressControl(t('support.attach'));
-  return seller;
 }
 
 /** Resolves with the attachments that the server has stored. */
@@ -38,7 +43,8 @@ describe('attachments', () => {
 
   test('a camera photo is reduced and uploaded', async () => {
     jest.mocked(CameraView.prototype.takePictureAsync).mockResolvedValueOnce((await createPhoto()).asset);
-    const seller = await openAttachmentSheet();
+    const seller = await launchAsSeller();
+    await openAttachmentSheet(seller);
 
     await pressControl(t('media.takePhoto'));
     await pressControl(t('media.capture'));
@@ -53,7 +59,8 @@ describe('attachments', () => {
 
   test('a PDF is uploaded with its Arabic name', async () => {
     offerDocument('كشف حساب.pdf', '%PDF-1.7\n%%EOF\n');
-    const seller = await openAttachmentSheet();
+    const seller = await launchAsSeller();
+    await openAttachmentSheet(seller);
 
     await pressControl(t('media.choosePdf'));
 
@@ -64,7 +71,7 @@ describe('attachments', () => {
 
   test('a PDF over the size limit is refused when it is picked', async () => {
     offerDocument('scan.pdf', new Uint8Array(LIMITS.uploadBytes + 1));
-    await openAttachmentSheet();
+    await openAttachmentSheet(await launchAsSharedSeller());
 
     await pressControl(t('media.choosePdf'));
 
@@ -78,7 +85,7 @@ describe('attachments', () => {
     'a %s permission that is permanently denied leads to Settings',
     async (permission, sourceKey, requestPermission) => {
       jest.mocked(requestPermission).mockResolvedValueOnce({ granted: false, canAskAgain: false });
-      await openAttachmentSheet();
+      await openAttachmentSheet(await launchAsSharedSeller());
       expect(requestPermission).not.toHaveBeenCalled();
 
       await pressControl(t(sourceKey));
@@ -95,7 +102,7 @@ describe('sheets', () => {
 
   test('a picked sheet is uploaded, and its headings are found', async () => {
     offerDocument('prices.csv', 'SKU,Price\nTILE-60,42.00\n');
-    await launchAsSeller();
+    await launchAsSharedSeller();
     openLink('sheets');
 
     await pressControl(t('sheets.chooseFile'));
@@ -104,7 +111,7 @@ describe('sheets', () => {
   });
 
   test('an export is downloaded and shared as a file', async () => {
-    const { product } = await launchAsSeller();
+    const { product } = await launchAsSharedSeller();
     openLink('sheets');
 
     await pressControl(t('sheets.format.csv'));

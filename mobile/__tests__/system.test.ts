@@ -11,7 +11,15 @@ import {
 import { Screen } from '@/components/screen/Screen';
 import * as liveUpdates from '@/services/api/liveUpdates';
 import { tokenStore } from '@/services/device/tokenStore';
-import { callApi, createFixture, installApp, launchApp, launchAsSeller, terminateApp } from './support/app';
+import {
+  callApi,
+  createFixture,
+  installApp,
+  launchApp,
+  launchAsSeller,
+  launchAsSharedSeller,
+  terminateApp,
+} from './support/app';
 import {
   emitDeviceEvent,
   findControl,
@@ -41,7 +49,7 @@ afterEach(terminateApp);
 
 describe('the secure store', () => {
   test('keeps the tokens out of backups', async () => {
-    await launchAsSeller();
+    await launchAsSharedSeller();
     expect(SecureStore.setItemAsync).toHaveBeenCalledWith(expect.any(String), expect.any(String), {
       keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
     });
@@ -154,7 +162,7 @@ describe('with the socket suspended', () => {
 
 describe('the keyboard and the safe area', () => {
   test('the composer stays above the home bar, and then above the keyboard', async () => {
-    const { ticket } = await launchAsSeller();
+    const { ticket } = await launchAsSharedSeller();
     openLink(`support/${ticket.id}`);
     await findControl(t('support.reply'));
     const layout = { x: 0, y: 0, width: 390, height: 844 };
@@ -168,7 +176,7 @@ describe('the keyboard and the safe area', () => {
   });
 
   test('the tab bar clears the home bar, and hides for the keyboard', async () => {
-    await launchAsSeller();
+    await launchAsSharedSeller();
     const listTabBars = () =>
       screen.UNSAFE_root.findAll(({ type, props }) => type === 'View' && props.role === 'tablist');
     expect(listTabBars()[0]).toHaveStyle({ paddingBottom: 34 });
@@ -203,7 +211,7 @@ describe('the keyboard and the safe area', () => {
 });
 
 test('a screen reader cannot reach the screen behind a sheet', async () => {
-  const { order } = await launchAsSeller();
+  const { order } = await launchAsSharedSeller();
   openLink(`orders/${order.id}`);
   await findText(order.buyerName);
 
@@ -217,7 +225,7 @@ if (Platform.OS === 'android') {
     const pressBack = () => emitDeviceEvent('hardwareBackPress');
 
     test('ends a selection, and then returns to the first tab', async () => {
-      const { product } = await launchAsSeller();
+      const { product } = await launchAsSharedSeller();
       await pressControl(t('tabs.Products'));
       fireEvent(await findText(product.nameAr), 'longPress');
       await findText(t('common.selectedCount', { number: 1 }));
@@ -231,7 +239,7 @@ if (Platform.OS === 'android') {
     });
 
     test('closes a sheet, and leaves its screen open', async () => {
-      const { order } = await launchAsSeller();
+      const { order } = await launchAsSharedSeller();
       openLink(`orders/${order.id}`);
       await pressControl(t('orders.action.rejected'));
       await findText(t('orders.abortReason.outOfArea'));
@@ -243,7 +251,7 @@ if (Platform.OS === 'android') {
     });
 
     test('asks before leaving a changed form, and then dismisses the question', async () => {
-      await launchAsSeller();
+      await launchAsSharedSeller();
       openLink('warehouses/new');
       await typeText(t('warehouses.name'), 'ساحة جدة');
 

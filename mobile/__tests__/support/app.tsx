@@ -75,10 +75,21 @@ export async function terminateApp() {
   await waitForRequests();
 }
 
+async function launchAs(user) {
+  await installApp(user);
+  await launchApp();
+  return user;
+}
+
 /** Launches the app for a new seller, whose store has one record of each kind. */
 export async function launchAsSeller() {
-  const seller = await createFixture('seller');
-  await installApp(seller);
-  await launchApp();
-  return seller;
+  return launchAs(await createFixture('seller'));
+}
+
+let sharedSeller;
+
+/** For a test that changes nothing on the server. */
+export async function launchAsSharedSeller() {
+  sharedSeller ??= await createFixture('seller');
+  return launchAs(sharedSeller);
 }
