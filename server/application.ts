@@ -6,6 +6,7 @@ import { createBackgroundPool, createRequestPool } from './db/pool';
 import { createTransactionRunner } from './db/transaction';
 import { trackConnections } from './http/drain';
 import { createExpressApp } from './http/expressApp';
+import { shareAppPrototypes, type MessageClasses } from './http/messageClasses';
 import { startJobRunner } from './jobs/runner';
 import { createLiveServer } from './live/liveServer';
 import { createPostgresAdapter } from './live/postgresAdapter';
@@ -24,6 +25,8 @@ interface ApplicationOptions {
   services: Services;
   /** The built browser app, served at `/` if the directory exists. */
   webAppDirectory?: string;
+  /** The classes with which `httpServer` was created, if any. */
+  messageClasses?: MessageClasses;
 }
 
 export interface Application {
@@ -60,7 +63,9 @@ export async function attachApplication(
   };
 
   const backend = { context, handlers, authenticateUser };
-  httpServer.on('request', createExpressApp({ backend, settings, logger, webAppDirectory }));
+  const app = createExpressApp({ backend, settings, logger, webAppDirectory });
+  if (options.messageClasses) shareAppPrototypes(app, options.messageClasses);
+  httpServer.on('request', app);
   live.attach(httpServer);
   const connections = trackConnections(httpServer);
   const jobRunner = startJobRunner(context, backgroundPool);

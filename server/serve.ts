@@ -7,6 +7,7 @@ import { createJsonLogger } from './adapters/jsonLogger';
 import { createSmtpMailer } from './adapters/smtpMailer';
 import { attachApplication } from './application';
 import { migrateDatabase } from './db/migrate';
+import { createMessageClasses } from './http/messageClasses';
 import type { Services } from './services';
 import { readSettings } from './settings';
 
@@ -33,10 +34,12 @@ export async function serve({ getNow, pushSender, webAppDirectory }: ServeOption
   await assertWritableDirectory(settings.filesDirectory);
   await migrateDatabase(settings.databaseUrl);
 
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
+  const messageClasses = createMessageClasses();
+  const httpServer = createServer({ ...messageClasses, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
   const application = await attachApplication(httpServer, {
     settings,
     webAppDirectory,
+    messageClasses,
     services: {
       getNow,
       pushSender,

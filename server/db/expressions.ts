@@ -25,6 +25,11 @@ export function lookUpRow<Table extends keyof DB>(
   );
 }
 
+/** Writes `value` into the SQL text, so that a rare value gets a plan of its own. */
+export function equalsEnumValue(column: string, value: string): RawBuilder<SqlBool> {
+  return sql`${sql.ref(column)} = ${sql.lit(value)}`;
+}
+
 export function getSearchPatterns(query: string | undefined): string[] | undefined {
   return query ? buildLikePatterns(query) : undefined;
 }

@@ -45,12 +45,19 @@ async function sendOutput(response: Response, route: Route, output: unknown): Pr
   else response.json(output);
 }
 
-/** Mounts every route of the table that the backend implements. */
+function getFirstSegment(path: string): string | undefined {
+  return path.split('/', 2)[1];
+}
+
+/**
+ * Mounts every route of the table that the backend implements. A router tries its routes one by one, so
+ * each first path segment has its own.
+ */
 export function createApiRouter<Context>(
   backend: Backend<Context>,
   settings: AccessSettings & { publicUrl: string },
-): Router {
-  const router = Router();
+): RequestHandler {
+  const routers = new Map<string | undefined, Router>();
   const accessControl = createAccessControl(backend, settings);
 
   for (const [routeName, route] of Object.entries(routes) as [RouteName, Route][]) {
@@ -86,7 +93,12 @@ export function createApiRouter<Context>(
     const method = route.method.toLowerCase() as Lowercase<Route['method']>;
     const path = fillPath(route.path, (name) => `:"${name}"`);
     const bodyParsers = route.method === 'GET' || readMultipart ? [] : [parseJsonBody];
+    const router = routers.get(getFirstSegment(path)) ?? Router();
+    routers.set(getFirstSegment(path), router);
     router[method](path, ...accessControl[route.access], ...bodyParsers, handleRequest);
   }
-  return router;
+  return (request, response, next) => {
+    const router = routers.get(getFirstSegment(request.path));
+    return router ? router(request, response, next) : next();
+  };
 }

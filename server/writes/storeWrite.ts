@@ -65,8 +65,6 @@ export async function writeStore<Facts = undefined>(
     const store = requireRecord(stores[0]);
     if (store.closedAt && request.caller) throw new ApiError('unauthorized');
     const transaction = {
-      ...context,
-      db,
       sendStatement,
       storeId,
       store,
@@ -74,6 +72,8 @@ export async function writeStore<Facts = undefined>(
       actorId: getActorId(request),
       recordId,
       hint,
+      ...context,
+      db,
     };
     await write(transaction, facts as Facts);
   }

@@ -7,6 +7,7 @@ import type { Store } from '@midmak/domain/contract/stores';
 import { buildStatement, listDailyReleases, summarizeFinance } from '@midmak/domain/rules/ledger';
 import { addMonths, getPeriodStart, getStoreDate } from '@midmak/domain/rules/time';
 import type { Context } from '../../context';
+import { equalsEnumValue } from '../../db/expressions';
 import { fetchPage } from '../../db/pagination';
 import type { DB } from '../../db/schema.generated';
 
@@ -48,7 +49,11 @@ export function listLedgerEntries(
   input: ParsedInput<'listLedgerEntries'>,
 ): Promise<Page<LedgerEntry>> {
   const query = selectLedgerEntries(context, storeId);
-  return fetchPage(input.type ? query.where('type', '=', input.type) : query, 'ledgerEntries', input);
+  return fetchPage(
+    input.type ? query.where(equalsEnumValue('type', input.type)) : query,
+    'ledgerEntries',
+    input,
+  );
 }
 
 export async function listUpcomingReleases(context: Context, store: Store): Promise<DailyRelease[]> {

@@ -57,9 +57,7 @@ export function mapOrderRow<Row extends OrderRow>(
   context: Context,
   row: Row,
 ): Row & Pick<Order, 'proofPhotoUrl'> {
-  return Object.assign(row, {
-    proofPhotoUrl: row.proofUploadId && buildUploadUrl(context.apiUrl, row.proofUploadId),
-  });
+  return { proofPhotoUrl: row.proofUploadId && buildUploadUrl(context.apiUrl, row.proofUploadId), ...row };
 }
 
 const selectOrderById = precompile<{ id: string }>()((db, param) =>
@@ -88,6 +86,6 @@ const selectOrderPage = precompile<PageParams>()((db, param, hasParam) => {
 
 export async function listOrders(context: Context, filter: ListFilter & PageInput): Promise<Page<Order>> {
   const searchPatterns = getSearchPatterns(filter.q);
-  const rows = await selectOrderPage(context.db, { ...filter, ...getPageBounds(filter), searchPatterns });
+  const rows = await selectOrderPage(context.db, { searchPatterns, ...filter, ...getPageBounds(filter) });
   return mapPage(cutPage(rows, filter), (row) => mapOrderRow(context, row));
 }

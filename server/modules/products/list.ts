@@ -2,7 +2,7 @@ import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import type { Product, ProductFilter } from '@midmak/domain/contract/products';
 import type { Page, PageInput } from '@midmak/domain/contract/route';
 import type { Context } from '../../context';
-import { getSearchPatterns, isInSubquery, matchesSearch } from '../../db/expressions';
+import { equalsEnumValue, getSearchPatterns, isInSubquery, matchesSearch } from '../../db/expressions';
 import { cutPage, getPageBounds, limitToPage, mapPage, type PageBounds } from '../../db/pagination';
 import { precompile } from '../../db/precompile';
 import { mapProductRow, selectProducts } from './queries';
@@ -28,7 +28,7 @@ function isLinkedTo(warehouseId: Expression<string>): RawBuilder<SqlBool> {
 const selectProductPage = precompile<PageParams>()((db, param, hasParam) => {
   let ids = db.selectFrom('products').select('id').where('deletedAt', 'is', null);
   if (hasParam('storeId')) ids = ids.where('storeId', '=', param('storeId'));
-  if (hasParam('isPublished')) ids = ids.where('status', '=', sql.lit('published' as const));
+  if (hasParam('isPublished')) ids = ids.where(equalsEnumValue('status', 'published'));
   if (hasParam('status')) ids = ids.where('displayStatus', '=', param('status'));
   if (hasParam('category')) ids = ids.where('category', '=', param('category'));
   if (hasParam('lowStock')) ids = ids.where(sql<boolean>`is_low_stock`);
@@ -41,10 +41,10 @@ const selectProductPage = precompile<PageParams>()((db, param, hasParam) => {
 
 export async function listProducts(context: Context, filter: ListFilter & PageInput): Promise<Page<Product>> {
   const rows = await selectProductPage(context.db, {
+    searchPatterns: getSearchPatterns(filter.q),
     ...filter,
     ...getPageBounds(filter),
     lowStock: filter.lowStock || undefined,
-    searchPatterns: getSearchPatterns(filter.q),
   });
   return mapPage(cutPage(rows, filter), (row) => mapProductRow(context, row));
 }

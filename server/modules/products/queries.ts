@@ -51,7 +51,12 @@ function mapStockLine(productId: string, tuple: StockLineTuple): StockLine {
 
 export function mapProductRow(context: Context, row: ProductRow): Product {
   const state = { ...row, stockLines: row.stockLines.map((tuple) => mapStockLine(row.id, tuple)) };
-  return Object.assign(state, deriveProductFields(state, context.apiUrl));
+  const { photoUrls, thumbnailUrl, totalQuantity, availableQuantity } = deriveProductFields(
+    state,
+    context.apiUrl,
+  );
+  // Properties added after a spread would give each product a hidden class of its own, at three times the cost.
+  return { photoUrls, thumbnailUrl, totalQuantity, availableQuantity, ...state };
 }
 
 const selectProductsByIds = precompile<{ ids: readonly string[] }>()((db, param) =>

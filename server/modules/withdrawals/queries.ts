@@ -3,6 +3,7 @@ import type { Page } from '@midmak/domain/contract/route';
 import type { ParsedInput } from '@midmak/domain/contract/routes';
 import type { BankAccount, Withdrawal } from '@midmak/domain/contract/withdrawals';
 import type { Context } from '../../context';
+import { equalsEnumValue } from '../../db/expressions';
 import { fetchPage } from '../../db/pagination';
 
 export async function findBankAccount({ db }: Context, storeId: string): Promise<BankAccount | null> {
@@ -24,6 +25,6 @@ export function listWithdrawals(
 ): Promise<Page<Withdrawal>> {
   let query = db.selectFrom('withdrawals').selectAll();
   if (filter.storeId) query = query.where('storeId', '=', filter.storeId);
-  if (filter.status) query = query.where('status', '=', filter.status);
+  if (filter.status) query = query.where(equalsEnumValue('status', filter.status));
   return fetchPage(query, 'withdrawals', filter);
 }
