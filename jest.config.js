@@ -1,6 +1,6 @@
 /** The app's own tests need React Native's presets, and run from `mobile/jest.config.js`. */
 module.exports = {
-  roots: ['domain', 'server', 'dev', 'test'],
+  roots: ['domain', 'server', 'dev', 'test', 'bench'],
   testMatch: ['**/*.test.ts'],
   extensionsToTreatAsEsm: ['.ts'],
   transform: { '\\.ts$': '@swc/jest' },

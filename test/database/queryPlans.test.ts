@@ -78,3 +78,14 @@ test.each([
 
   expect(await listFullyReadTables()).toEqual([]);
 });
+
+test('the plan for a large warehouse lists its own products only', async () => {
+  const seller = await createSeller(server);
+  const product = await createStockedProduct(seller);
+  await createStockedProduct(seller);
+  await query('update warehouses set product_count = $1', [ADDED_ROW_COUNT]);
+
+  const [{ warehouseId }] = product.stockLines;
+
+  expect(await seller.listAll('listProducts', { warehouseId })).toEqual([product]);
+});
