@@ -3,7 +3,7 @@ import { useSession } from '@/context/SessionContext';
 import { useSelectedValue } from '@/context/useObservable';
 import type { SqlExecutor } from '@/services/database/localDatabase';
 import type { MirrorTable } from '@/services/offline/changeFeed';
-import { MIRROR_KEY } from '@/services/offline/queryCache';
+import { MIRROR_KEY, type MirrorResult } from '@/services/offline/queryCache';
 import type { Page } from '@midmak/domain/contract/route';
 import { flattenPages, getPaging, PAGING_OPTIONS, type PagedResource, type Resource } from './resource';
 
@@ -31,15 +31,19 @@ function useMirrorResource<Data>(
   return { data: isWaiting ? undefined : data, error: queryError ?? syncError, refresh: sync.retryNow };
 }
 
+/** `knownValue` is shown until the first read has finished. */
 export function useMirrorQuery<Data>(
   key: MirrorKey,
   read: (sql: SqlExecutor) => Promise<Data>,
+  knownValue?: Data,
 ): Resource<Data> {
   const { database, feed } = useSession();
-  const { data, error } = useQuery({
+  const { data, error } = useQuery<MirrorResult<Data>>({
     queryKey: [MIRROR_KEY, ...key],
     // A result that was read during the first sync stays incomplete until it is read again.
     queryFn: async () => ({ isComplete: isFeedComplete(feed.state.getValue()), value: await read(database) }),
+    initialData: knownValue === undefined ? undefined : { isComplete: true, value: knownValue },
+    refetchOnMount: knownValue === undefined || 'always',
   });
   return useMirrorResource(data?.value, error, data?.isComplete ?? false);
 }

@@ -1,3 +1,6 @@
+import { useMemo } from 'react';
+import { useSession } from '@/context/SessionContext';
+import { findListedProduct } from '@/services/offline/productCache';
 import { LONG_TIMEOUT_MS } from '@/services/api/httpClient';
 import type { LocalProduct } from '@/services/offline/edits';
 import { countProducts, findProducts, listProducts } from '@/services/offline/mirrorReads';
@@ -19,7 +22,13 @@ export function useProductsById(ids: readonly string[]): Resource<LocalProduct[]
 }
 
 export function useProduct(id: string): Resource<LocalProduct | null> {
-  return useMirrorQuery(['products', 'byId', id], async (sql) => (await findProducts(sql, [id]))[0] ?? null);
+  const { queryClient } = useSession();
+  const listedProduct = useMemo(() => findListedProduct(queryClient, id), [queryClient, id]);
+  return useMirrorQuery(
+    ['products', 'byId', id],
+    async (sql) => (await findProducts(sql, [id]))[0] ?? null,
+    listedProduct,
+  );
 }
 
 /** For the steps of an import or a bulk edit that change products. */

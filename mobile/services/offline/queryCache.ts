@@ -1,14 +1,17 @@
-import { QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query';
-import type { Page } from '@midmak/domain/contract/route';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 import type { SqlExecutor, SqlValue } from '../database/localDatabase';
 import { replaceRows } from '../database/rows';
 import type { MirrorTable } from './changeFeed';
-import type { LocalProduct } from './edits';
 
 /** The first part of a query key tells where the data comes from. */
 export const SERVER_KEY = 'server';
 export const MIRROR_KEY = 'mirror';
-const PRODUCT_LIST_KEY = [MIRROR_KEY, 'products', 'list'] as const;
+
+export interface MirrorResult<Value> {
+  value: Value;
+  /** Whether the first sync had finished when the value was read. */
+  isComplete: boolean;
+}
 
 const MAX_PERSISTED_QUERIES = 200;
 const SERVER_STALE_TIME_MS = 60_000;
@@ -69,18 +72,4 @@ export function invalidateMirror(queryClient: QueryClient, table: MirrorTable): 
   const queryKey = [MIRROR_KEY, table];
   // Invalidation alone would not restart a query's first read, which may have begun before the change.
   void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
-}
-
-/** Shows changed products in the open lists at once, before those lists are read again. */
-export function showProductChanges(queryClient: QueryClient, products: readonly LocalProduct[]): void {
-  const productsById = new Map(products.map((product) => [product.id, product]));
-  const updatePage = (page: Page<LocalProduct>): Page<LocalProduct> => ({
-    ...page,
-    items: page.items.map((item) => productsById.get(item.id) ?? item),
-  });
-  queryClient.setQueriesData<InfiniteData<Page<LocalProduct>>>(
-    { queryKey: PRODUCT_LIST_KEY },
-    (data) => data && { ...data, pages: data.pages.map(updatePage) },
-  );
-  invalidateMirror(queryClient, 'products');
 }

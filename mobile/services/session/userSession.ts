@@ -11,7 +11,8 @@ import { openChangeFeed, type ChangeFeed } from '../offline/changeFeed';
 import { loadDrafts, type Drafts } from '../offline/drafts';
 import { createLocalFiles, type LocalFiles } from '../offline/localFiles';
 import { createOutbox, type Outbox } from '../offline/outbox';
-import { invalidateMirror, restoreQueryClient, showProductChanges } from '../offline/queryCache';
+import { createProductChangeListener } from '../offline/productCache';
+import { invalidateMirror, restoreQueryClient } from '../offline/queryCache';
 import { createSyncEngine, type SyncEngine } from '../offline/syncEngine';
 
 export interface SessionEnvironment {
@@ -77,7 +78,7 @@ export async function openUserSession(
     database,
     userId,
     createId: services.createId,
-    onProductsChanged: (products) => showProductChanges(queryClient, products),
+    onProductsChanged: createProductChangeListener(queryClient),
   });
   await outbox.loadEntries();
   const feed = await openChangeFeed({

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useDeferredValue, type PropsWithChildren, type ReactNode } from 'react';
 import { get, useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SectionCard } from '@/components/Card';
@@ -60,6 +60,8 @@ export function ProductEditor({
 }: PropsWithChildren<ProductEditorProps>): ReactNode {
   const { t } = useTranslation();
   const { control } = form;
+  // The stock lines lie below the first screenful, so they render just after it.
+  const isFirstScreenShown = useDeferredValue(true, false);
   return (
     <FormScreen {...screen} form={form} footer={<PublishErrors control={control} />}>
       {children}
@@ -69,7 +71,7 @@ export function ProductEditor({
       <PhotosSection control={control} />
       <DetailsSection control={control} />
       <PriceSection control={control} />
-      <StockSection form={form} warehouses={warehouses} product={product} />
+      {isFirstScreenShown && <StockSection form={form} warehouses={warehouses} product={product} />}
       {product?.status !== 'hidden' && (
         <PublishSwitch control={control} isPublishedNow={product?.status === 'published'} />
       )}
