@@ -1,8 +1,8 @@
-import type { Order } from '@midmak/domain/contract/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '@/hooks/useFormatter';
 import { formatOrderNumber, isolateText } from '@/services/format';
+import type { Order } from '@midmak/domain/contract/orders';
 import { MenuRow } from './MenuRow';
 
 export function OrderMenuRow({ order, onPress }: { order: Order; onPress: () => void }): ReactNode {

@@ -8,6 +8,7 @@ import { RefreshButton } from '@/components/screen/Refresh';
 import { PlaceholderScreen, Screen } from '@/components/screen/Screen';
 import { ScrollBody } from '@/components/screen/ScrollBody';
 import { useStore } from '@/context/SessionContext';
+import { useMarkRecordViewed } from '@/hooks/queries/notifications';
 import { useOrder } from '@/hooks/queries/orders';
 import { useAction } from '@/hooks/useAction';
 import { useDraftValue } from '@/hooks/useDrafts';
@@ -52,6 +53,7 @@ function OtherActions({ order }: { order: OrderDetail }): ReactNode {
 export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactNode {
   const { t } = useTranslation();
   const resource = useOrder(route.params.orderId);
+  useMarkRecordViewed(route.params.orderId);
   const order = resource.data;
   const shortages = useShortages(order);
   const [proofFileId, setProofFileId] = useDraftValue<string>(`proof:${route.params.orderId}`);

@@ -5,6 +5,7 @@ import { FormTextField } from '@/components/form/FormFields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { PlaceholderScreen } from '@/components/screen/Screen';
 import { useAppForm } from '@/hooks/form/useAppForm';
+import { useMarkRecordViewed } from '@/hooks/queries/notifications';
 import { useReview, useReviewWrite } from '@/hooks/queries/reviews';
 import { useCloseWithSuccess } from '@/hooks/useCloseWithSuccess';
 import { LIMITS } from '@midmak/domain/contract/limits';
@@ -59,6 +60,7 @@ function ReplyForm({ review }: { review: Review }): ReactNode {
 export function ReviewDetailScreen({ route }: ScreenProps<'ReviewDetail'>): ReactNode {
   const { t } = useTranslation();
   const review = useReview(route.params.reviewId);
+  useMarkRecordViewed(route.params.reviewId);
   if (!review.data) return <PlaceholderScreen title={t('reviews.detailTitle')} resource={review} />;
   return <ReplyForm review={review.data} />;
 }

@@ -8,6 +8,7 @@ import { Notice } from '@/components/Notice';
 import { PullToRefresh, RefreshButton } from '@/components/screen/Refresh';
 import { PlaceholderScreen, Screen } from '@/components/screen/Screen';
 import { GUTTER } from '@/constants/theme';
+import { useMarkRecordViewed } from '@/hooks/queries/notifications';
 import { useTicket } from '@/hooks/queries/tickets';
 import { useDrafts } from '@/hooks/useDrafts';
 import type { ScreenProps } from '../navigation/routes';
@@ -21,6 +22,7 @@ export function TicketThreadScreen({ route, navigation }: ScreenProps<'TicketThr
   const drafts = useDrafts();
   const scrollView = useRef<ScrollView>(null);
   const resource = useTicket(route.params.ticketId);
+  useMarkRecordViewed(route.params.ticketId);
   const ticket = resource.data;
   if (!ticket) return <PlaceholderScreen title={t('support.ticket')} resource={resource} />;
 

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useSession } from '@/context/SessionContext';
-import { findListedProduct } from '@/services/offline/productCache';
 import { LONG_TIMEOUT_MS } from '@/services/api/httpClient';
 import type { LocalProduct } from '@/services/offline/edits';
 import { countProducts, findProducts, listProducts } from '@/services/offline/mirrorReads';
+import { findListedProduct } from '@/services/offline/productCache';
 import type { ProductFilter } from '@midmak/domain/contract/products';
 import { useMirrorList, useMirrorQuery } from './mirrorQueries';
 import type { PagedResource, Resource } from './resource';

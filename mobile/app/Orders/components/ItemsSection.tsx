@@ -98,7 +98,6 @@ function ItemPanel({
   isMovable,
   ...props
 }: ItemProps & { shortage: Shortage | undefined; isMovable: boolean }): ReactNode {
-  const { t } = useTranslation();
   const { formatMoney, formatQuantity, getProductName } = useFormatter();
   const { item, product } = props;
 
