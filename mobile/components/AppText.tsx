@@ -6,7 +6,8 @@ import { useLocale } from '@/context/LocaleContext';
 import { getScalingStyle } from './textScaling';
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
-type Alignment = 'start' | 'center' | 'end';
+/** `auto` follows the text's own direction. */
+type Alignment = 'auto' | 'start' | 'center' | 'end';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -21,6 +22,7 @@ interface AppTextProps extends TextProps {
 
 /** A phone swaps left and right in a right-to-left layout. A browser does not. */
 function getTextAlign(align: Alignment, isRtl: boolean): TextStyle['textAlign'] {
+  if (align === 'auto') return undefined;
   if (align === 'center') return align;
   const isMirrored = isRtl && Platform.OS === 'web';
   return (align === 'start') === isMirrored ? 'right' : 'left';

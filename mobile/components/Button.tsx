@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { RADIUS } from '@/constants/theme';
+import { MAX_HEADER_TEXT_SCALE, RADIUS } from '@/constants/theme';
 import { useAppearance } from '@/context/AppearanceContext';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -52,7 +52,12 @@ export function Button({
       ) : (
         icon && <Icon name={icon} color={color} />
       )}
-      <AppText variant={compact ? 'label' : 'subtitle'} color={color} align="center">
+      <AppText
+        variant={compact ? 'label' : 'subtitle'}
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={variant === 'text' ? MAX_HEADER_TEXT_SCALE : undefined}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -62,6 +62,7 @@ export function ChipRow({ children }: PropsWithChildren): ReactNode {
 const styles = StyleSheet.create({
   chip: {
     minHeight: 34,
+    marginVertical: 4,
     maxWidth: 260,
     flexDirection: 'row',
     alignItems: 'center',

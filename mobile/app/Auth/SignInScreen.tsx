@@ -51,7 +51,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         </Row>
         <Column gap={SECTION_GAP}>
           <Column align="center">
-            <Image source={require('@/assets/images/mark.png')} alt="" style={styles.mark} />
+            <Image
+              source={require('@/assets/images/mark.png')}
+              accessibilityLabel={t('auth.logo')}
+              style={styles.mark}
+            />
             <AppText variant="display" role="heading">
               {t('common.appName')}
             </AppText>

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { SCROLL_TAB_INDEX } from '@/components/keyboardScrolling';
 import { Notice } from '@/components/Notice';
 import { PullToRefresh, RefreshButton } from '@/components/screen/Refresh';
 import { PlaceholderScreen, Screen } from '@/components/screen/Screen';
@@ -63,6 +64,7 @@ export function TicketThreadScreen({ route, navigation }: ScreenProps<'TicketThr
       footer={ticket.status === 'closed' ? closedFooter : <Composer ticket={ticket} />}
     >
       <ScrollView
+        tabIndex={SCROLL_TAB_INDEX}
         ref={scrollView}
         contentContainerStyle={styles.messages}
         refreshControl={<PullToRefresh onRefresh={resource.refresh} />}

@@ -70,7 +70,8 @@ export function PickerField<Value extends string>({
           grow
           aria-hidden
           direction="auto"
-          numberOfLines={1}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
           color={value ? 'text' : 'secondary'}
           variant="input"
         >

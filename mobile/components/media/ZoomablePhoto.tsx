@@ -21,7 +21,7 @@ export function ZoomablePhoto({ uri, label, size }: ZoomablePhotoProps): ReactNo
       </Touchable>
       {isOpen && (
         <Sheet title={label} onClose={() => setIsOpen(false)}>
-          <Image source={uri} alt={label} contentFit="contain" style={styles.image} />
+          <Image source={uri} accessibilityLabel={label} contentFit="contain" style={styles.image} />
         </Sheet>
       )}
     </>

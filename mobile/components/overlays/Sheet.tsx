@@ -7,6 +7,7 @@ import { useAppearance } from '@/context/AppearanceContext';
 import { useBottomInset, useFocusedInputScroll } from '@/hooks/useKeyboard';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { SCROLL_TAB_INDEX } from '../keyboardScrolling';
 import { Column, Row } from '../Layout';
 import { useSheetRegistration } from './OverlayBackground';
 import { SlideIn } from './SlideIn';
@@ -62,6 +63,7 @@ export function Sheet({
             <IconButton variant="muted" icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
           <ScrollView
+            tabIndex={SCROLL_TAB_INDEX}
             ref={scrollView}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}

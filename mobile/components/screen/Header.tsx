@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { GUTTER, TOUCH_TARGET } from '@/constants/theme';
+import { GUTTER, MAX_HEADER_TEXT_SCALE, TOUCH_TARGET } from '@/constants/theme';
 import { useAppearance } from '@/context/AppearanceContext';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -24,7 +24,7 @@ export function Header({ title, subtitle, actions, isTab }: HeaderProps): ReactN
     align: isTab ? 'start' : 'center',
     direction: 'auto',
     numberOfLines: 1,
-    maxFontSizeMultiplier: 1.3,
+    maxFontSizeMultiplier: MAX_HEADER_TEXT_SCALE,
   } as const;
 
   return (

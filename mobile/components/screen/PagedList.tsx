@@ -7,6 +7,7 @@ import { GUTTER } from '@/constants/theme';
 import type { PagedResource, Resource } from '@/hooks/queries/resource';
 import { useFocusedInputScroll } from '@/hooks/useKeyboard';
 import { Button } from '../Button';
+import { SCROLL_TAB_INDEX } from '../keyboardScrolling';
 import { Placeholder } from '../states/Placeholder';
 import { PullToRefresh } from './Refresh';
 
@@ -58,6 +59,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      tabIndex={SCROLL_TAB_INDEX}
       ref={list}
       data={resource.data}
       keyExtractor={(item) => item.id}

@@ -2,6 +2,7 @@ import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react
 import { ScrollView, StyleSheet } from 'react-native';
 import { GUTTER, SECTION_GAP } from '@/constants/theme';
 import { scrollToFocusedInput, useFocusedInputScroll } from '@/hooks/useKeyboard';
+import { SCROLL_TAB_INDEX } from '../keyboardScrolling';
 import { PullToRefresh } from './Refresh';
 
 interface ScrollBodyProps {
@@ -24,6 +25,7 @@ export function ScrollBody({
   }, [isSubmitting]);
   return (
     <ScrollView
+      tabIndex={SCROLL_TAB_INDEX}
       ref={scrollView}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { gap }]}

@@ -1,5 +1,6 @@
 export const account = {
   auth: {
+    logo: 'صفوف من الطوب',
     tagline: 'متجرك لمواد البناء، تديره من جوالك',
     email: 'البريد الإلكتروني',
     password: 'كلمة المرور',

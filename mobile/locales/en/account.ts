@@ -1,5 +1,6 @@
 export const account = {
   auth: {
+    logo: 'A course of bricks',
     tagline: 'Run your building-materials store from your phone',
     email: 'Email',
     password: 'Password',

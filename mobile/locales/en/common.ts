@@ -86,7 +86,7 @@ export const common = {
     lowStock: 'Low stock',
     openTickets: 'Open tickets',
     unreadReviews: 'Unread reviews',
-    importSheet: 'Import a sheet',
+    importSheet: 'Import',
     waitingOrders: 'Waiting for you',
     firstStepsTitle: 'Get your store ready',
     firstWarehouseHint: 'Start with the warehouse that holds your goods, then add your first product.',

@@ -62,7 +62,7 @@ export function Timeline({ order }: { order: OrderDetail }): ReactNode {
                   />
                 )}
               </Column>
-              <Column grow style={nextStep && styles.spacedStep}>
+              <Column grow style={[styles.step, nextStep && styles.spacedStep]}>
                 <AppText variant="label" color={event ? 'text' : 'secondary'}>
                   {t(`orders.status.${status}`)}
                   {event?.byUid === PLATFORM_ACTOR && ` · ${t('orders.byMarketplace')}`}
@@ -82,4 +82,8 @@ export function Timeline({ order }: { order: OrderDetail }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ connector: { flex: 1, width: 2 }, spacedStep: { paddingBottom: 20 } });
+const styles = StyleSheet.create({
+  connector: { flex: 1, width: 2 },
+  step: { paddingTop: 3 },
+  spacedStep: { paddingBottom: 20 },
+});

@@ -54,7 +54,7 @@ export function MessageBubble({ message }: { message: TicketMessage }): ReactNod
           { backgroundColor: isOwn ? colors.accent : colors.card },
         ]}
       >
-        <AppText selectable direction="auto" color={isOwn ? 'onAccent' : 'text'}>
+        <AppText selectable direction="auto" align="auto" color={isOwn ? 'onAccent' : 'text'}>
           {message.body}
         </AppText>
       </View>

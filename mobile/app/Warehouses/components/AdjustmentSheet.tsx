@@ -63,7 +63,7 @@ export function AdjustmentSheet({ product, warehouse, reason, onClose }: Adjustm
         control={control}
         name="quantity"
         label={t('productFields.quantity')}
-        suffix={t(`unit.${product.unit}`)}
+        suffix={t(`unitAfterMany.${product.unit}`)}
       />
       {reason === 'received' ? (
         <FormTextField

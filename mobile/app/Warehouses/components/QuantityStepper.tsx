@@ -61,7 +61,7 @@ export function QuantityStepper({ product, line, name }: QuantityStepperProps): 
           enterKeyHint="done"
           label={`${t('productFields.quantity')}: ${name}`}
           value={text}
-          suffix={t(`unit.${product.unit}`)}
+          suffix={t(`unitAfterMany.${product.unit}`)}
           trailing={isChanged ? confirmButton : null}
           onChangeText={typeText}
           onBlur={commit}

@@ -69,7 +69,7 @@ export function TransferSheet({ product, warehouse, warehouses, onClose }: Trans
         control={control}
         name="quantity"
         label={t('productFields.quantity')}
-        suffix={t(`unit.${product.unit}`)}
+        suffix={t(`unitAfterMany.${product.unit}`)}
         hint={t('stock.transferable', { quantity: formatQuantity(unreserved, product.unit) })}
       />
     </Sheet>
