@@ -28,12 +28,15 @@ const stockLineTuples = sql<StockLineTuple[]>`array_to_json(array(
   order by warehouses.sequence
 ))`;
 
+/** The driver parses JSON natively, and an array character by character. */
+const photoIdsJson = sql<string[]>`to_json(photo_ids)`;
+
 export function selectProducts(db: Database): SelectQueryBuilder<DB, 'products', ProductRow> {
   return db
     .selectFrom('products')
     .select(['id', 'storeId', 'sequence', 'nameAr', 'nameEn', 'category', 'unit', 'price', 'compareAtPrice'])
-    .select(['sku', 'description', 'photoIds', 'status', 'ratingAvg', 'ratingCount', 'updatedAt'])
-    .select(['deletedAt', stockLineTuples.as('stockLines')]);
+    .select(['sku', 'description', 'status', 'ratingAvg', 'ratingCount', 'updatedAt'])
+    .select(['deletedAt', photoIdsJson.as('photoIds'), stockLineTuples.as('stockLines')]);
 }
 
 function mapStockLine(productId: string, tuple: StockLineTuple): StockLine {
