@@ -1,6 +1,8 @@
 import type { TaskList } from 'graphile-worker';
 import type pg from 'pg';
 import type { Context } from '../context';
+import { acquireConnection } from '../db/connection';
+import { createDatabase } from '../db/database';
 import { deleteExpiredData } from './cleanup';
 import { sendMail } from './mail';
 import { sendPush } from './push';
@@ -32,7 +34,7 @@ export function startJobRunner(context: Context, pgPool: pg.Pool): JobRunner {
       { pgPool, taskList: otherTasks, concurrency: OTHER_JOB_CONCURRENCY, crontab: CRONTAB },
       logger,
     ),
-    watchStaleLocks(context),
+    watchStaleLocks({ ...context, db: createDatabase(() => acquireConnection(pgPool)) }),
   ];
   return {
     async stop() {
