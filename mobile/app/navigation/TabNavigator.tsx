@@ -5,7 +5,7 @@ import {
   type TabRouterOptions,
 } from '@react-navigation/native';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Column } from '@/components/Layout';
 import { MoreScreen } from '../Account/MoreScreen';
 import { FinanceScreen } from '../Finance/FinanceScreen';
@@ -20,7 +20,11 @@ function TabScene({ isFocused, children }: PropsWithChildren<{ isFocused: boolea
   const [wasFocused, setWasFocused] = useState(isFocused);
   if (isFocused && !wasFocused) setWasFocused(true);
   if (!wasFocused) return null;
-  return <View style={[StyleSheet.absoluteFill, !isFocused && styles.hidden]}>{children}</View>;
+  return (
+    <View aria-hidden={!isFocused} style={[StyleSheet.absoluteFill, !isFocused && styles.hidden]}>
+      {children}
+    </View>
+  );
 }
 
 function BottomTabs(props: PropsWithChildren<TabRouterOptions>): ReactNode {
@@ -60,4 +64,11 @@ export function TabNavigator(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ hidden: { display: 'none' } });
+const styles = StyleSheet.create({
+  // Unlike `display: 'none'`, this keeps the layout, so a list need not measure its rows again.
+  hidden: {
+    opacity: 0,
+    pointerEvents: 'none',
+    ...Platform.select({ web: { visibility: 'hidden' } as object }),
+  },
+});

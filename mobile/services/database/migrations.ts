@@ -30,9 +30,10 @@ export const MIGRATIONS: readonly string[] = [
     server_json text,
     edited_json text
   );
-  create index products_by_filter on products (sequence, display_status, category, is_low_stock, search_text)
-    where is_visible;
-  create index products_by_warehouse on products (sequence, quantities_json) where is_visible;
+  -- Holds every filtered column, so that a search reads no row that it does not return.
+  create index products_by_filter on products (
+    is_visible, sequence, display_status, category, is_low_stock, search_text, quantities_json
+  );
 
   create table warehouses (id text primary key, sequence integer not null, json text not null);
 

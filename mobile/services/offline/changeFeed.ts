@@ -9,6 +9,8 @@ import type { Outbox } from './outbox';
 import { readEntries } from './outboxRows';
 
 const PAGE_TIMEOUT_MS = 45_000;
+/** During a long sync the screens read the mirror again at most this often. */
+const REPORT_INTERVAL_MS = 1000;
 const MIRROR_TABLES = ['products', 'warehouses', 'orders'] as const;
 
 export type MirrorTable = (typeof MIRROR_TABLES)[number];
@@ -37,6 +39,15 @@ export async function openChangeFeed({
 }: ChangeFeedOptions): Promise<ChangeFeed> {
   const state = createObservable(await readValue(database, 'feed'));
 
+  const changedTables = new Set<MirrorTable>();
+  let lastReportTime = 0;
+
+  function reportChanges(): void {
+    changedTables.forEach((table) => onTableChanged(table));
+    changedTables.clear();
+    lastReportTime = Date.now();
+  }
+
   async function savePage(page: ChangePage): Promise<void> {
     const syncedAt = page.hasMore ? (state.getValue()?.syncedAt ?? null) : new Date().toISOString();
     const nextState = { cursor: page.cursor, productCount: page.productCount, syncedAt };
@@ -46,7 +57,10 @@ export async function openChangeFeed({
     });
     const endsFirstSync = !page.hasMore && !state.getValue()?.syncedAt;
     state.setValue(nextState);
-    MIRROR_TABLES.filter((table) => endsFirstSync || page[table].length > 0).forEach(onTableChanged);
+    for (const table of MIRROR_TABLES) {
+      if (endsFirstSync || page[table].length > 0) changedTables.add(table);
+    }
+    if (!page.hasMore || Date.now() - lastReportTime > REPORT_INTERVAL_MS) reportChanges();
   }
 
   async function restartFeed(): Promise<void> {
@@ -68,6 +82,7 @@ export async function openChangeFeed({
         await savePage(page);
         return page.hasMore;
       } catch (error) {
+        reportChanges();
         if (!hasErrorCode(error, 'cursor_expired')) throw error;
         const wasComplete = Boolean(state.getValue()?.syncedAt);
         await restartFeed();

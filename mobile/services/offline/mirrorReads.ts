@@ -64,7 +64,7 @@ export function listProducts(
 ): Promise<Page<LocalProduct>> {
   return selectPage(
     sql,
-    `select ${PRODUCT_JSON} from products where is_visible`,
+    `select ${PRODUCT_JSON} from products where is_visible = 1`,
     buildProductConditions(filter),
     cursor,
   );
@@ -73,7 +73,7 @@ export function listProducts(
 export async function countProducts(sql: SqlExecutor, filter: ProductFilter): Promise<number> {
   const { clauses, params } = joinConditions(buildProductConditions(filter));
   const [row] = await sql.getAllAsync<{ count: number }>(
-    `select count(*) as count from products where is_visible ${clauses}`,
+    `select count(*) as count from products where is_visible = 1 ${clauses}`,
     params,
   );
   return row?.count ?? 0;
@@ -82,13 +82,14 @@ export async function countProducts(sql: SqlExecutor, filter: ProductFilter): Pr
 export async function listProductIds(sql: SqlExecutor, filter: ProductFilter): Promise<string[]> {
   const { clauses, params } = joinConditions(buildProductConditions(filter));
   const rows = await sql.getAllAsync<{ id: string }>(
-    `select id from products where is_visible ${clauses}`,
+    `select id from products where is_visible = 1 ${clauses}`,
     params,
   );
   return rows.map((row) => row.id);
 }
 
 export function findProducts(sql: SqlExecutor, ids: readonly string[]): Promise<LocalProduct[]> {
+  // With `is_visible = 1`, SQLite could scan the filter index instead of looking the ids up.
   const query = `select ${PRODUCT_JSON} from products where is_visible and id in (select value from json_each(?))`;
   return selectJson(sql, query, [JSON.stringify(ids)]);
 }
@@ -106,7 +107,7 @@ export function listWarehouses(sql: SqlExecutor): Promise<Warehouse[]> {
 export function listWarehouseTotals(sql: SqlExecutor): Promise<WarehouseTotals[]> {
   return sql.getAllAsync(
     `select line.key as id, count(*) as productCount, sum(line.value) as totalUnits
-     from products, json_each(quantities_json) as line where is_visible group by line.key`,
+     from products, json_each(quantities_json) as line where is_visible = 1 group by line.key`,
     [],
   );
 }
