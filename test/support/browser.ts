@@ -3,7 +3,8 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell comes first: with no window to set up, it runs the tests in about half the time. */
+const BROWSER_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 const MOBILE_DIRECTORY = fileURLToPath(new URL('../../mobile', import.meta.url));
 
 export const WEB_APP_DIRECTORY = join(MOBILE_DIRECTORY, 'dist');
@@ -18,7 +19,10 @@ function findChromium() {
 }
 
 export function getLaunchOptions() {
-  return { executablePath: findChromium(), args: ['--use-fake-device-for-media-stream', '--disable-gpu'] };
+  return {
+    executablePath: findChromium(),
+    args: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream', '--disable-gpu'],
+  };
 }
 
 /** Exports the release browser app to WEB_APP_DIRECTORY. */
