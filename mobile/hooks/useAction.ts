@@ -18,7 +18,7 @@ export function useAction<Args extends unknown[]>(
   const isRunning = useRef(false);
   const hasFailureToast = useRef(false);
 
-  async function run(...args: Args): Promise<void> {
+  async function runAction(...args: Args): Promise<void> {
     if (isRunning.current) return;
     isRunning.current = true;
     setIsPending(true);
@@ -31,7 +31,7 @@ export function useAction<Args extends unknown[]>(
       if (hasErrorCode(error, 'unauthorized')) return;
       const action = isRejection(error)
         ? undefined
-        : { label: t('common.retry'), onPress: () => void run(...args) };
+        : { label: t('common.retry'), onPress: () => void runAction(...args) };
       showToast({ tone: 'red', title: describeError(t, error), action });
       hasFailureToast.current = true;
     } finally {
@@ -40,5 +40,5 @@ export function useAction<Args extends unknown[]>(
     }
   }
 
-  return { run, isPending };
+  return { run: runAction, isPending };
 }

@@ -48,9 +48,9 @@ export function formatSignedNumber(value: string | number): string {
 }
 
 export function createFormatter(t: TFunction, language: Language, currency: Currency): Formatter {
-  const localize = (time: Dayjs): Dayjs => time.locale(DAYJS_LOCALES[language]);
+  const applyLocale = (time: Dayjs): Dayjs => time.locale(DAYJS_LOCALES[language]);
   const formatTimestamp = (timestamp: string, template: string): string =>
-    localize(getStoreTime(timestamp, currency)).format(template);
+    applyLocale(getStoreTime(timestamp, currency)).format(template);
   const formatSignedMoney = (amount: string): string =>
     `${formatSignedNumber(amount)} ${t(`currency.${currency}`)}`;
   const formatDateTime = (timestamp: string): string =>
@@ -70,7 +70,7 @@ export function createFormatter(t: TFunction, language: Language, currency: Curr
       const isToday = getStoreDate(timestamp, currency) === getStoreDate(new Date().toISOString(), currency);
       return isToday ? formatTimestamp(timestamp, 'HH:mm') : formatDateTime(timestamp);
     },
-    formatCalendarDate: (date, template) => localize(dayjs(date)).format(template),
+    formatCalendarDate: (date, template) => applyLocale(dayjs(date)).format(template),
     getProductName: ({ nameAr, nameEn }) => (language === 'en' && nameEn ? nameEn : nameAr),
   };
 }

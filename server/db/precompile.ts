@@ -15,9 +15,9 @@ type PrecompiledQuery<Params, Row> = (db: Database, params: Params) => Promise<R
 /**
  * Builds and compiles a query once for each set of defined parameters, for paths where building it would
  * cost more than running it.
- * Use as `precompile<{ id: string }>()((db, param) => db.selectFrom(...).where('id', '=', param('id')))`.
+ * Use as `precompileQuery<{ id: string }>()((db, param) => db.selectFrom(...).where('id', '=', param('id')))`.
  */
-export function precompile<Params extends object>(): <Row>(
+export function precompileQuery<Params extends object>(): <Row>(
   define: QueryDefinition<Params, Row>,
 ) => PrecompiledQuery<Params, Row> {
   return <Row>(define: QueryDefinition<Params, Row>) => {

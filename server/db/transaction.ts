@@ -14,7 +14,7 @@ export type TransactionRunner = <Result>(
   work: (transaction: Transaction) => Promise<Result>,
 ) => Promise<Result>;
 
-async function commit(connection: Connection): Promise<void> {
+async function commitTransaction(connection: Connection): Promise<void> {
   const { command } = await connection.query('commit');
   if (command !== 'COMMIT') throw new Error(`COMMIT ended as ${command}, because a statement had failed`);
 }
@@ -46,7 +46,7 @@ export function createTransactionRunner(pool: pg.Pool): TransactionRunner {
       const result = await work({ db, sendStatement }).finally(() => {
         isOpen = false;
       });
-      await commit(connection);
+      await commitTransaction(connection);
       connection.release();
       return result;
     } catch (error) {

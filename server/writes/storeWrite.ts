@@ -3,7 +3,7 @@ import { ApiError, requireRecord } from '@midmak/domain/contract/errors';
 import type { ChangeHint, Topic } from '@midmak/domain/contract/live';
 import type { Context } from '../context';
 
-import { precompile } from '../db/precompile';
+import { precompileQuery } from '../db/precompile';
 import type { Stores } from '../db/schema.generated';
 import type { Transaction } from '../db/transaction';
 import { getActorId, writeOnce, type ExternalKey, type WriteRequest } from './idempotency';
@@ -39,7 +39,7 @@ interface WriteTarget<Facts> {
 }
 
 /** Updating no key column takes the row lock FOR NO KEY UPDATE, which foreign key checks do not wait for. */
-const lockStore = precompile<{ storeId: string }>()((db, param) =>
+const lockStore = precompileQuery<{ storeId: string }>()((db, param) =>
   db
     .updateTable('stores')
     .set((eb) => ({ revision: eb('revision', '+', 1) }))

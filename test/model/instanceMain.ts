@@ -1,5 +1,5 @@
 import { createAdjustableClock } from '@midmak/dev/server/adjustableClock';
-import { serve } from '@midmak/server/serve';
+import { runServer } from '@midmak/server/runServer';
 
 // The production server, with a clock that the parent process sets.
 const clock = createAdjustableClock();
@@ -11,5 +11,5 @@ process.on('message', ({ offsetSeconds, frozenAt }) => {
 });
 process.on('disconnect', () => process.exit(1));
 
-await serve({ getNow: clock.getNow });
+await runServer({ getNow: clock.getNow });
 process.exit(0);

@@ -38,9 +38,9 @@ describe('a stock conflict', () => {
     [120, 120],
     [150, 150],
   ])('ends at %i when she chooses so', async (expected, choice) => {
-    const { phone, choose, readQuantities } = await countDuringShipment(150);
+    const { phone, chooseResolution, readQuantities } = await countDuringShipment(150);
 
-    await choose(choice);
+    await chooseResolution(choice);
 
     expect(await readQuantities()).toEqual([expected]);
     expect(phone.listEntries()).toEqual([]);
@@ -54,10 +54,10 @@ describe('a stock conflict', () => {
   });
 
   test('asks again if more ships before her answer arrives', async () => {
-    const { phone, seller, product, choose } = await countDuringShipment(150);
+    const { phone, seller, product, chooseResolution } = await countDuringShipment(150);
     await orderProduct(seller, product, 10, 'shipped');
 
-    await choose(120);
+    await chooseResolution(120);
 
     expect((await readConflict(phone)).conflict).toMatchObject({ expected: 70, current: 60, requested: 120 });
   });
@@ -86,7 +86,7 @@ test.each([
   await updateProduct(seller, product, { price: '18.00' });
 
   expect(await editFields(phone, product, { price: '16.00', description: 'جديد' })).toBe('conflict');
-  await (await readConflict(phone)).choose(choice);
+  await (await readConflict(phone)).chooseResolution(choice);
 
   expect(await readProduct(seller, product)).toMatchObject({ price, description: 'جديد' });
 });

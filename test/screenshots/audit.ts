@@ -7,11 +7,11 @@ const CONTROL_SELECTOR =
 function findLayoutProblems(controlSelector) {
   const isShown = (element) =>
     element.checkVisibility({ visibilityProperty: true }) && !element.closest('[aria-hidden=true]');
-  const describe = (element) => element.ariaLabel || element.textContent.slice(0, 60);
+  const describeElement = (element) => element.ariaLabel || element.textContent.slice(0, 60);
 
   const smallControls = [...document.querySelectorAll(controlSelector)]
     .filter((element) => isShown(element) && Math.min(element.offsetWidth, element.offsetHeight) < 44)
-    .map((element) => `target under 44 points: ${describe(element)}`);
+    .map((element) => `target under 44 points: ${describeElement(element)}`);
 
   const texts = [...document.querySelectorAll('div[dir=auto], h1')].filter(isShown);
   const rawKeys = texts
@@ -20,7 +20,7 @@ function findLayoutProblems(controlSelector) {
         /^[a-z]+(\.[a-zA-Z_]+)+$|\{\{|undefined|NaN|^[a-z]+_[a-z_]+$/.test(element.textContent) &&
         !/\.(csv|pdf)$/.test(element.textContent),
     )
-    .map((element) => `raw key or code: ${describe(element)}`);
+    .map((element) => `raw key or code: ${describeElement(element)}`);
 
   const scrollsSideways = (element) =>
     element && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
@@ -29,7 +29,7 @@ function findLayoutProblems(controlSelector) {
       const { left, right } = element.getBoundingClientRect();
       return (left < 0 || right > window.innerWidth) && !scrollsSideways(element);
     })
-    .map((element) => `text off the screen: ${describe(element)}`);
+    .map((element) => `text off the screen: ${describeElement(element)}`);
 
   return [...smallControls, ...rawKeys, ...offScreenTexts];
 }

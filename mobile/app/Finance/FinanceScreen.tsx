@@ -25,7 +25,7 @@ export function FinanceScreen({ navigation: { navigate } }: TabProps<'Finance'>)
   const [type, setType] = useState<LedgerType>();
   const summary = useFinanceSummary();
   const ledger = useLedger(type);
-  const refresh = (): Promise<unknown> => Promise.all([summary.refresh(), ledger.refresh()]);
+  const refreshAll = (): Promise<unknown> => Promise.all([summary.refresh(), ledger.refresh()]);
 
   const header = (
     <Column gap={SECTION_GAP}>
@@ -73,10 +73,10 @@ export function FinanceScreen({ navigation: { navigate } }: TabProps<'Finance'>)
       isTab
       title={t('tabs.Finance')}
       subtitle={t('finance.subtitle')}
-      actions={<RefreshButton onRefresh={refresh} />}
+      actions={<RefreshButton onRefresh={refreshAll} />}
     >
       <PagedList
-        resource={{ ...ledger, refresh }}
+        resource={{ ...ledger, refresh: refreshAll }}
         header={header}
         renderItem={(entry) => <LedgerRow entry={entry} />}
         empty={

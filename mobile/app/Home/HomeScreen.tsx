@@ -20,7 +20,7 @@ export function HomeScreen({ navigation: { navigate } }: TabProps<'Home'>): Reac
   const store = useStore();
   const home = useHome();
   const productCount = useProductCount({});
-  const refresh = (): Promise<unknown> => Promise.all([home.refresh(), productCount.refresh()]);
+  const refreshAll = (): Promise<unknown> => Promise.all([home.refresh(), productCount.refresh()]);
 
   return (
     <Screen
@@ -29,7 +29,7 @@ export function HomeScreen({ navigation: { navigate } }: TabProps<'Home'>): Reac
       subtitle={store.name}
       actions={
         <>
-          <RefreshButton onRefresh={refresh} />
+          <RefreshButton onRefresh={refreshAll} />
           <IconButton
             icon="notifications-outline"
             label={t('notifications.title')}
@@ -39,7 +39,7 @@ export function HomeScreen({ navigation: { navigate } }: TabProps<'Home'>): Reac
         </>
       }
     >
-      <ScrollBody gap={16} onRefresh={refresh}>
+      <ScrollBody gap={16} onRefresh={refreshAll}>
         <FirstSyncProgress loadedCount={productCount.data} />
         <FirstSteps />
         {home.data ? <Overview home={home.data} /> : <Placeholder resource={home} rowCount={4} />}

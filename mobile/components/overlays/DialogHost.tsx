@@ -17,12 +17,12 @@ export function DialogHost(): ReactNode {
   const dialog = useObservable(openDialog);
   if (!dialog) return null;
 
-  const cancel = (): void => dialog.close(null);
+  const cancelDialog = (): void => dialog.close(null);
   return (
     <Portal>
       <Modal
         visible
-        onDismiss={cancel}
+        onDismiss={cancelDialog}
         overlayAccessibilityLabel={t('common.dismiss')}
         contentContainerStyle={[styles.dialog, { backgroundColor: colors.card }]}
       >
@@ -46,7 +46,7 @@ export function DialogHost(): ReactNode {
               compact
               variant="text"
               label={dialog.cancelLabel ?? t('common.cancel')}
-              onPress={cancel}
+              onPress={cancelDialog}
             />
           </Column>
         </ScrollView>

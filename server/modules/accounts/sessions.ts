@@ -6,7 +6,7 @@ import type { Context } from '../../context';
 import { createBatchLoader, type BatchLoader } from '../../db/batchLoader';
 import type { Database } from '../../db/database';
 import { isAnyOf } from '../../db/expressions';
-import { precompile } from '../../db/precompile';
+import { precompileQuery } from '../../db/precompile';
 import type { UserCaller } from '../../http/handlers';
 import { verifyAccessToken } from './accessTokens';
 import {
@@ -17,7 +17,7 @@ import {
   type TokenSource,
 } from './refreshTokens';
 
-const selectCallers = precompile<{ sessionIds: string[] }>()((db, param) =>
+const selectCallers = precompileQuery<{ sessionIds: string[] }>()((db, param) =>
   db
     .selectFrom('sessions')
     .select((eb) => [

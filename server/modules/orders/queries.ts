@@ -7,7 +7,7 @@ import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { formatTimestamp, getSearchPatterns, isInSubquery, matchesSearch } from '../../db/expressions';
 import { cutPage, getPageBounds, limitToPage, mapPage, type PageBounds } from '../../db/pagination';
-import { precompile } from '../../db/precompile';
+import { precompileQuery } from '../../db/precompile';
 import type { DB } from '../../db/schema.generated';
 
 type OrderRow = Omit<Order, 'proofPhotoUrl'>;
@@ -60,7 +60,7 @@ export function mapOrderRow<Row extends OrderRow>(
   return { proofPhotoUrl: row.proofUploadId && buildUploadUrl(context.apiUrl, row.proofUploadId), ...row };
 }
 
-const selectOrderById = precompile<{ id: string }>()((db, param) =>
+const selectOrderById = precompileQuery<{ id: string }>()((db, param) =>
   selectOrderDetails(db).where('id', '=', param('id')),
 );
 
@@ -74,7 +74,7 @@ type ListFilter = OrderFilter & { storeId?: string };
 type PageParams = Omit<ListFilter, 'q'> & PageBounds & { searchPatterns?: string[] };
 
 /** The inner query reads an index alone, so orders that do not match cost no table access. */
-const selectOrderPage = precompile<PageParams>()((db, param, hasParam) => {
+const selectOrderPage = precompileQuery<PageParams>()((db, param, hasParam) => {
   let ids = db.selectFrom('orders').select('id');
   if (hasParam('storeId')) ids = ids.where('storeId', '=', param('storeId'));
   if (hasParam('status')) ids = ids.where('status', '=', param('status'));

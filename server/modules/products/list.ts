@@ -4,7 +4,7 @@ import type { Page, PageInput } from '@midmak/domain/contract/route';
 import type { Context } from '../../context';
 import { equalsEnumValue, getSearchPatterns, isInSubquery, matchesSearch } from '../../db/expressions';
 import { cutPage, getPageBounds, limitToPage, mapPage, type PageBounds } from '../../db/pagination';
-import { precompile } from '../../db/precompile';
+import { precompileQuery } from '../../db/precompile';
 import { mapProductRow, selectProducts } from './queries';
 
 const SMALL_WAREHOUSE_PRODUCT_COUNT = 2000;
@@ -25,7 +25,7 @@ function isLinkedTo(warehouseId: Expression<string>): RawBuilder<SqlBool> {
 }
 
 /** The inner query reads an index alone, so products that do not match cost no table access. */
-const selectProductPage = precompile<PageParams>()((db, param, hasParam) => {
+const selectProductPage = precompileQuery<PageParams>()((db, param, hasParam) => {
   let ids = db.selectFrom('products').select('id').where('deletedAt', 'is', null);
   if (hasParam('storeId')) ids = ids.where('storeId', '=', param('storeId'));
   if (hasParam('isPublished')) ids = ids.where(equalsEnumValue('status', 'published'));

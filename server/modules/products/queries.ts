@@ -6,7 +6,7 @@ import { getStockLineId } from '@midmak/domain/rules/stockLines';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { isAnyOf, isInSubquery } from '../../db/expressions';
-import { precompile } from '../../db/precompile';
+import { precompileQuery } from '../../db/precompile';
 import type { DB } from '../../db/schema.generated';
 
 type StockLineTuple = [
@@ -62,7 +62,7 @@ export function mapProductRow(context: Context, row: ProductRow): Product {
   return { photoUrls, thumbnailUrl, totalQuantity, availableQuantity, ...state };
 }
 
-const selectProductsByIds = precompile<{ ids: readonly string[] }>()((db, param) =>
+const selectProductsByIds = precompileQuery<{ ids: readonly string[] }>()((db, param) =>
   selectProducts(db).where(isAnyOf('id', param('ids'))),
 );
 
@@ -84,7 +84,7 @@ export async function loadProducts(
     .map((row) => mapProductRow(context, row));
 }
 
-const selectProductsByOrderId = precompile<{ orderId: string }>()((db, param) => {
+const selectProductsByOrderId = precompileQuery<{ orderId: string }>()((db, param) => {
   const productIds = db.selectFrom('orderItems').select('productId').where('orderId', '=', param('orderId'));
   return selectProducts(db).where(isInSubquery('id', productIds));
 });

@@ -5,7 +5,7 @@ import type { Warehouse } from '@midmak/domain/contract/warehouses';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { fetchPage } from '../../db/pagination';
-import { precompile } from '../../db/precompile';
+import { precompileQuery } from '../../db/precompile';
 import type { DB } from '../../db/schema.generated';
 
 export function selectWarehouses(db: Database): SelectQueryBuilder<DB, 'warehouses', Warehouse> {
@@ -15,7 +15,7 @@ export function selectWarehouses(db: Database): SelectQueryBuilder<DB, 'warehous
     .select(['productCount', 'totalUnits', 'createdAt', 'deletedAt']);
 }
 
-const selectStoreWarehouses = precompile<{ storeId: string }>()((db, param) =>
+const selectStoreWarehouses = precompileQuery<{ storeId: string }>()((db, param) =>
   selectWarehouses(db)
     .where('storeId', '=', param('storeId'))
     .where('deletedAt', 'is', null)

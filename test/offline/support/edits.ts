@@ -65,13 +65,13 @@ export async function addProduct(phone, { photoColours = [], ...fields } = {}) {
   return product;
 }
 
-/** What the conflict sheet asks about an entry. `choose` takes a side for a field, and a value for a line. */
+/** What the conflict sheet asks about an entry. `chooseResolution` takes a side for a field, and a value for a line. */
 export async function readConflict(phone, entry = phone.listEntries()[0]) {
   const serverProduct = await findServerProduct(phone.session.database, entry.product.id);
   const conflict = serverProduct && listConflicts(entry, serverProduct)[0];
   const update = getProductUpdate(entry.edit);
 
-  async function choose(choice) {
+  async function chooseResolution(choice) {
     const resolved =
       conflict.kind === 'field'
         ? resolveFieldConflict(update, conflict, serverProduct, choice)
@@ -79,5 +79,5 @@ export async function readConflict(phone, entry = phone.listEntries()[0]) {
     await saveResolution(phone.session, entry, resolved);
     await phone.syncNow();
   }
-  return { conflict, serverProduct, update, choose };
+  return { conflict, serverProduct, update, chooseResolution };
 }

@@ -109,11 +109,11 @@ export const STEPS = {
 
   async resolve(step) {
     const entry = pickItem(step.phone.listEntries().filter(hasConflict), step.choice);
-    const { conflict, choose } = entry ? await readConflict(step.phone, entry) : {};
+    const { conflict, chooseResolution } = entry ? await readConflict(step.phone, entry) : {};
     if (conflict?.kind === 'field') {
       const side = pickItem(['server', 'local'], step.amount);
       if (side === 'server') markDiscarded(step, [entry], conflict.path);
-      await choose(side);
+      await chooseResolution(side);
     } else if (conflict) {
       // Counts are multiples of 1,000, so a rebased quantity that is one would not be unique.
       const rebased = getRebasedQuantity(conflict);
@@ -122,7 +122,7 @@ export const STEPS = {
       const value = pickItem([undefined, conflict.requested, isUsable ? rebased : undefined], step.amount);
       if (value !== conflict.requested) markDiscarded(step, [entry], 'count');
       if (value) logEdit(step, entry.product, { kind: 'count', value, seenQuantity: conflict.current });
-      await choose(value);
+      await chooseResolution(value);
     }
   },
 

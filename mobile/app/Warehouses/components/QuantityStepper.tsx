@@ -22,7 +22,7 @@ interface QuantityStepperProps {
 /** An inline quantity. It saves on the tick, on Enter and when she leaves the field. */
 export function QuantityStepper({ product, line, name }: QuantityStepperProps): ReactNode {
   const { t } = useTranslation();
-  const { text, error, isChanged, changeText, commit, revert } = useQuantityEdit(product, line);
+  const { text, error, isChanged, changeText, saveQuantity, discardText } = useQuantityEdit(product, line);
   const commitTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   function typeText(nextText: string): void {
@@ -34,13 +34,13 @@ export function QuantityStepper({ product, line, name }: QuantityStepperProps): 
     const current = parseQuantity(text);
     playTapHaptic();
     typeText(String(Math.max(0, (current.ok ? current.value : line.quantity) + delta)));
-    commitTimer.current = setTimeout(commit, STEP_COMMIT_DELAY_MS);
+    commitTimer.current = setTimeout(saveQuantity, STEP_COMMIT_DELAY_MS);
   }
 
   const confirmButton = error ? (
-    <IconButton variant="muted" icon="arrow-undo-outline" label={t('stock.revert')} onPress={revert} />
+    <IconButton variant="muted" icon="arrow-undo-outline" label={t('stock.revert')} onPress={discardText} />
   ) : (
-    <IconButton variant="solid" icon="checkmark" label={t('stock.saveCount')} onPress={commit} />
+    <IconButton variant="solid" icon="checkmark" label={t('stock.saveCount')} onPress={saveQuantity} />
   );
 
   return (
@@ -64,8 +64,8 @@ export function QuantityStepper({ product, line, name }: QuantityStepperProps): 
           suffix={t(`unitAfterMany.${product.unit}`)}
           trailing={isChanged ? confirmButton : null}
           onChangeText={typeText}
-          onBlur={commit}
-          onSubmitEditing={commit}
+          onBlur={saveQuantity}
+          onSubmitEditing={saveQuantity}
         />
         <IconButton
           variant="tinted"

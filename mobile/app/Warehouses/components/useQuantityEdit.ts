@@ -28,8 +28,8 @@ interface QuantityEdit {
   isChanged: boolean;
   changeText: (text: string) => void;
   /** Reads the latest draft when called, so a delayed or repeated call is safe. */
-  commit: () => Promise<void>;
-  revert: () => void;
+  saveQuantity: () => Promise<void>;
+  discardText: () => void;
 }
 
 /** The state of one inline quantity, from the first keystroke to the outbox. */
@@ -47,7 +47,7 @@ export function useQuantityEdit(product: ProductState, line: StockLine): Quantit
   const shownQuantity = savingQuantity ?? line.quantity;
   if (savingQuantity === line.quantity) setSavingQuantity(undefined);
 
-  async function saveQuantity(quantity: number, expectedQuantity: number): Promise<void> {
+  async function submitCount(quantity: number, expectedQuantity: number): Promise<void> {
     const input = { productId: product.id, warehouseId: line.warehouseId, quantity, expectedQuantity };
     let outcome: EditOutcome | undefined;
     setSavingQuantity(quantity);
@@ -59,13 +59,13 @@ export function useQuantityEdit(product: ProductState, line: StockLine): Quantit
     }
   }
 
-  async function commit(): Promise<void> {
+  async function saveQuantity(): Promise<void> {
     const typed = drafts.getDraft<QuantityDraft>(draftKey);
     if (!typed) return;
     try {
       const quantity = parseInput(schema, typed.text);
       if (quantity === typed.seenQuantity) setDraft(undefined);
-      else await saveQuantity(quantity, typed.seenQuantity);
+      else await submitCount(quantity, typed.seenQuantity);
     } catch (failure) {
       if (hasErrorCode(failure, 'unauthorized')) return;
       if (failure instanceof ApiError && isMounted())
@@ -78,12 +78,12 @@ export function useQuantityEdit(product: ProductState, line: StockLine): Quantit
     text: draft?.text ?? String(shownQuantity),
     error,
     isChanged: draft !== undefined,
-    commit,
+    saveQuantity,
     changeText(text) {
       setError(undefined);
       setDraft({ text, seenQuantity: draft?.seenQuantity ?? shownQuantity });
     },
-    revert() {
+    discardText() {
       setError(undefined);
       setDraft(undefined);
     },

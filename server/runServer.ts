@@ -25,7 +25,7 @@ function waitForStopSignal(): Promise<unknown> {
 }
 
 /** Runs one instance with the settings of the environment, until SIGTERM or SIGINT. */
-export async function serve({ getNow, pushSender, webAppDirectory }: ServeOptions): Promise<void> {
+export async function runServer({ getNow, pushSender, webAppDirectory }: ServeOptions): Promise<void> {
   const settings = readSettings(process.env);
   const logger = createJsonLogger('info');
   if (settings.publicUrl.startsWith('https:') && settings.trustedProxyCount === 0) {
