@@ -21,7 +21,12 @@ function findChromium() {
 export function getLaunchOptions() {
   return {
     executablePath: findChromium(),
-    args: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream', '--disable-gpu'],
+    args: [
+      '--use-fake-device-for-media-stream',
+      '--use-fake-ui-for-media-stream',
+      '--disable-gpu',
+      '--font-render-hinting=none',
+    ],
   };
 }
 
