@@ -5,7 +5,7 @@ module.exports = {
   extensionsToTreatAsEsm: ['.ts'],
   transform: { '\\.ts$': '@swc/jest' },
   testTimeout: 60_000,
-  // Workers often wait for PostgreSQL, so three keep two cores busy. Each takes up to 20 of its 100 connections.
-  maxWorkers: 3,
+  // Each worker's server takes up to ten of PostgreSQL's default hundred connections.
+  maxWorkers: Math.min(require('node:os').availableParallelism(), 4),
   workerIdleMemoryLimit: '1GB',
 };

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions, PHONE_VIEWPORT } from '../support/browser';
 
@@ -7,7 +8,7 @@ export default defineConfig({
   outputDir: '../../test-results',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 3,
+  workers: Math.min(availableParallelism(), 3),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
