@@ -11,6 +11,7 @@ export async function findSceneRecords(seller) {
     product: products[0],
     warehouseId: products[0].stockLines[0].warehouseId,
     draftProductId: findId(products, 'draft'),
+    hiddenProductId: findId(products, 'hidden'),
     reviewId: reviews.at(-1).id,
     getOrderId: (status) => findId(orders, status),
     getTicketId: (status) => findId(tickets, status),
@@ -34,7 +35,7 @@ export const LIST_SCENES = [
   ['notifications', '/notifications'],
 ];
 
-function scrollToEnd({ page }) {
+export function scrollToEnd({ page }) {
   return async () => {
     await page.waitForTimeout(1000);
     await page.mouse.move(8, 400);
@@ -58,9 +59,18 @@ export function listRecordScenes(app, { product, warehouseId, reviewId, getOrder
   ];
 }
 
-export function listFormScenes(app, { product, warehouseId, draftProductId, getOrderId, getTicketId }) {
+export function listFormScenes(
+  app,
+  { product, warehouseId, draftProductId, hiddenProductId, getOrderId, getTicketId },
+) {
   const { t, page } = app;
   const selectAll = [t('common.select'), t('common.selectAll')];
+  const previewPrices = [
+    ...selectAll,
+    t('bulk.prices'),
+    () => app.getField(t('bulk.value')).fill('150'),
+    t('common.preview'),
+  ];
   const stockPath = `/products/${product.id}/stock`;
 
   async function chooseSheet() {
@@ -81,6 +91,11 @@ export function listFormScenes(app, { product, warehouseId, draftProductId, getO
     ['bank', '/bank'],
     ['notification-settings', '/notifications/settings'],
     ['sales-end', '/sales', scrollToEnd(app)],
+    ['home-end', '/', scrollToEnd(app)],
+    ['products-no-results', '/products', () => app.getField(t('products.search')).fill('قرميد')],
+    ['product-hidden', `/products/${hiddenProductId}`],
+    ['product-copy', `/products/new?copyOf=${product.id}`],
+    ['product-open-orders', `/products/${product.id}`, t('products.delete')],
     ['product-new', '/products/new'],
     ['product-errors', '/products/new', t('common.save')],
     ['product-delete', `/products/${draftProductId}`, t('products.delete')],
@@ -88,16 +103,12 @@ export function listFormScenes(app, { product, warehouseId, draftProductId, getO
     ['warehouse-filter', '/products', t('warehouses.warehouse')],
     ['bulk-select', '/products', ...selectAll],
     ['bulk-price', '/products', ...selectAll, t('bulk.prices')],
-    [
-      'bulk-preview',
-      '/products?category=steel',
-      ...selectAll,
-      t('bulk.prices'),
-      () => app.getField(t('bulk.value')).fill('150'),
-      t('common.preview'),
-    ],
+    ['bulk-preview', '/products?category=steel', ...previewPrices],
+    ['bulk-confirm', '/products?category=steel', ...previewPrices, t('common.apply')],
     ['import', '/sheets'],
     ['import-columns', '/sheets', chooseSheet],
+    ['import-columns-end', '/sheets', chooseSheet, scrollToEnd(app)],
+    ['import-leave', '/sheets', chooseSheet, t('common.preview'), t('common.back')],
     ['import-preview', '/sheets', chooseSheet, t('common.preview')],
     ['warehouse-new', '/warehouses/new'],
     ['warehouse-delete', `/warehouses/${warehouseId}/edit`, t('warehouses.delete')],
@@ -106,8 +117,19 @@ export function listFormScenes(app, { product, warehouseId, draftProductId, getO
     ['stock-transfer', stockPath, t('stock.transfer')],
     ['order-reject', `/orders/${getOrderId('new')}`, t('orders.action.rejected')],
     ['order-move-item', `/orders/${getOrderId('new')}`, t('orders.changeWarehouse')],
+    ['order-shortage', '/orders', () => app.getText(t('orders.shortage')).click()],
+    ['order-cancel', `/orders/${getOrderId('accepted')}`, t('orders.action.cancelled')],
+    ['order-cancelled-end', `/orders/${getOrderId('cancelled')}`, scrollToEnd(app)],
+    ['orders-select', '/orders', t('orders.acceptSeveral')],
     ['order-shipped', `/orders/${getOrderId('shipped')}`],
     ['camera', `/orders/${getOrderId('shipped')}`, t('media.addPhoto'), t('media.takePhoto')],
+    [
+      'order-proof',
+      `/orders/${getOrderId('shipped')}`,
+      t('media.addPhoto'),
+      t('media.takePhoto'),
+      t('media.capture'),
+    ],
     ['ticket-new', '/support/new'],
     ['ticket-attach', '/support/new', t('support.attach')],
     ['ticket-link-order', '/support/new', t('support.linkOrder')],
@@ -121,7 +143,8 @@ export function listFormScenes(app, { product, warehouseId, draftProductId, getO
       () => app.getField(t('warehouses.name')).fill('حوش الشفا'),
       t('common.back'),
     ],
-    // These two change the store, so they come last.
+    // These change the store, so they come last.
+    ['bulk-applied', '/products?category=tools', ...selectAll, t('bulk.hide'), t('common.apply')],
     ['import-done', '/sheets', chooseSheet, t('common.preview'), t('common.apply')],
     [
       'accept-several',

@@ -4,10 +4,10 @@ import { ApiError } from '@midmak/domain/contract/errors';
 import { expect, test } from '../e2e/fixtures';
 import { createAppPage } from '../support/appPage';
 import { createTestClient } from '../support/client';
-import { createProduct, createStockedProduct, createUser } from '../support/factories';
+import { createProduct, createStockedProduct, createUser, createWarehouse } from '../support/factories';
 import { captureScenes } from './capture';
 import { createExtremeStore } from './extremeStore';
-import { findSceneRecords, LIST_SCENES, listFormScenes, listRecordScenes } from './scenes';
+import { findSceneRecords, LIST_SCENES, listFormScenes, listRecordScenes, scrollToEnd } from './scenes';
 
 const DATA_ROUTES = /\/api\/(?!auth|health)/;
 const STATE_SCENES = LIST_SCENES.filter(([name]) =>
@@ -69,6 +69,16 @@ test('a new store while loading, after a failure and when empty', async ({ app, 
       ...LIST_SCENES,
       ['sync', '/sync'],
       ['delete-account', '/profile/delete'],
+      ['product-new-end', '/products/new', scrollToEnd(app)],
+    ])),
+  );
+
+  const { id } = await createWarehouse(seller, { active: false });
+  problems.push(
+    ...(await captureScenes(app, language, 'empty', [
+      ['warehouse', `/warehouses/${id}`],
+      ['warehouse-edit', `/warehouses/${id}/edit`],
+      ['warehouse-delete', `/warehouses/${id}/edit`, app.t('warehouses.delete')],
     ])),
   );
 
@@ -80,6 +90,12 @@ test('queued, rejected and conflicting edits', async ({ app, seller, language })
   const product = await createStockedProduct(seller, { sku: 'CEM-50' });
   const draft = await createProduct(seller, { sku: 'RB-12', nameAr: 'حديد تسليح 12 مم' });
   const [line] = product.stockLines;
+  const blocks = await createStockedProduct(seller, {
+    sku: 'BLK-20',
+    nameAr: 'بلك مفرغ 20 سم',
+    unit: 'piece',
+    warehouse: { id: line.warehouseId },
+  });
   await signInWithSystemAppearance(app, seller.credentials);
 
   await page.route('**/api/**', (route) => route.abort());
@@ -97,20 +113,32 @@ test('queued, rejected and conflicting edits', async ({ app, seller, language })
       t('common.save'),
       () => app.getTab('Products').click(),
     ],
+    [
+      'write-off',
+      `/products/${blocks.id}/stock`,
+      t('stock.action.written_off'),
+      () => app.getField(t('productFields.quantity')).fill('80'),
+      () => app.getField(t('common.reason')).fill(t('stock.writeOffReason.damaged')),
+      t('common.save'),
+    ],
     ['queued', '/sync'],
+    ['discard', '/sync', t('sync.discard')],
   ]);
 
-  await seller.callRoute('setStockLine', {
-    productId: product.id,
-    warehouseId: line.warehouseId,
-    quantity: 70,
-    expectedQuantity: 100,
-  });
+  for (const { id } of [product, blocks]) {
+    await seller.callRoute('setStockLine', {
+      productId: id,
+      warehouseId: line.warehouseId,
+      quantity: 70,
+      expectedQuantity: 100,
+    });
+  }
   await page.unroute('**/api/**');
   problems.push(
     ...(await captureScenes(app, language, 'sync', [
       ['conflict', '/products'],
       ['rejected', '/sync', t('conflict.later')],
+      ['fix-write-off', '/sync', t('conflict.later'), scrollToEnd(app), t('sync.fix')],
     ])),
   );
 
