@@ -1,8 +1,10 @@
 import type pg from 'pg';
 import { classifyQueryError, DatabaseUnavailableError, isConnectionUnusable } from './pool';
+import { streamRows } from './streaming';
 
 export interface Connection {
   query(text: string, values?: readonly unknown[]): Promise<pg.QueryResult>;
+  stream(text: string, values: readonly unknown[]): AsyncIterable<unknown>;
   /** Returns the connection to the pool, or closes it if `isBroken`. */
   release(isBroken?: boolean): void;
 }
@@ -27,14 +29,27 @@ export async function acquireConnection(pool: pg.Pool): Promise<Connection> {
     throw new DatabaseUnavailableError(error);
   });
   let fatalError: DatabaseUnavailableError | undefined;
+
+  function classifyError(error: unknown): unknown {
+    if (isConnectionUnusable(error)) fatalError = new DatabaseUnavailableError(error);
+    return fatalError ?? classifyQueryError(error);
+  }
+
   return {
     async query(text, values = []) {
       if (fatalError) throw fatalError;
       try {
         return await client.query({ name: getStatementName(text), text }, [...values]);
       } catch (error) {
-        if (isConnectionUnusable(error)) fatalError = new DatabaseUnavailableError(error);
-        throw fatalError ?? classifyQueryError(error);
+        throw classifyError(error);
+      }
+    },
+    async *stream(text, values) {
+      if (fatalError) throw fatalError;
+      try {
+        yield* streamRows(client, { name: getStatementName(text), text, values: [...values] });
+      } catch (error) {
+        throw classifyError(error);
       }
     },
     release: (isBroken) => client.release(fatalError ?? isBroken),

@@ -1,15 +1,57 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresAdapter,
+  PostgresIntrospector,
+  PostgresQueryCompiler,
+  type DatabaseConnection,
+  type Driver,
+} from 'kysely';
 import type { Connection } from './connection';
 import type { DB } from './schema.generated';
 
 /** The connection pool or a transaction. */
 export type Database = Kysely<DB>;
 
+type DriverConnection = DatabaseConnection & Pick<Connection, 'release'>;
+
 const plugins = [new CamelCasePlugin()];
+
+function adaptConnection(connection: Connection): DriverConnection {
+  return {
+    async executeQuery({ sql, parameters }) {
+      const { rows, rowCount } = await connection.query(sql, parameters);
+      return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
+    },
+    async *streamQuery({ sql, parameters }) {
+      for await (const row of connection.stream(sql, parameters)) yield { rows: [row as never] };
+    },
+    release: connection.release,
+  };
+}
+
+function rejectTransaction(): never {
+  throw new Error("Kysely's transactions are not supported; use context.runTransaction");
+}
 
 /** `connect` is called for each query. Whoever owns the connections closes them. */
 export function createDatabase(connect: () => Promise<Connection>): Database {
-  // The type's other overload of `query` is for cursors, which the dialect is not configured to use.
-  const pool = { connect, end: () => Promise.resolve() } as unknown as PostgresPool;
-  return new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins });
+  const driver: Driver = {
+    init: () => Promise.resolve(),
+    destroy: () => Promise.resolve(),
+    acquireConnection: async () => adaptConnection(await connect()),
+    releaseConnection: async (connection: DriverConnection) => connection.release(),
+    beginTransaction: rejectTransaction,
+    commitTransaction: rejectTransaction,
+    rollbackTransaction: rejectTransaction,
+  };
+  return new Kysely<DB>({
+    plugins,
+    dialect: {
+      createDriver: () => driver,
+      createAdapter: () => new PostgresAdapter(),
+      createIntrospector: (db) => new PostgresIntrospector(db),
+      createQueryCompiler: () => new PostgresQueryCompiler(),
+    },
+  });
 }

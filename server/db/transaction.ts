@@ -26,17 +26,21 @@ export function createTransactionRunner(pool: pg.Pool): TransactionRunner {
     let isOpen = true;
     let statementError: unknown;
 
-    const query: Connection['query'] = (text, values) => {
+    function getOpenConnection(): Connection {
       // A branch of a rejected Promise.all can outlive `work`.
       if (!isOpen) throw new Error('The transaction has already ended');
-      return connection.query(text, values);
+      return connection;
+    }
+    const borrowedConnection: Connection = {
+      query: (text, values) => getOpenConnection().query(text, values),
+      stream: (text, values) => getOpenConnection().stream(text, values),
+      release: () => undefined,
     };
-    const borrowedConnection: Connection = { query, release: () => undefined };
     const db = createDatabase(async () => borrowedConnection);
 
     function sendStatement(statement: RawBuilder<unknown>): void {
       const { sql, parameters } = statement.compile(db);
-      query(sql, parameters).catch((error: unknown) => {
+      borrowedConnection.query(sql, parameters).catch((error: unknown) => {
         statementError ??= error;
       });
     }
