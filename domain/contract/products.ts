@@ -108,6 +108,9 @@ export interface ProductState extends ProductFields {
   stockLines: StockLine[];
 }
 
+/** The part of a product from which its availability follows. */
+export type ProductStock = Pick<ProductState, 'id' | 'status' | 'stockLines'>;
+
 function createLineListField<Line extends z.ZodType<{ warehouseId: string }>>(
   lineField: Line,
 ): z.ZodArray<Line> {

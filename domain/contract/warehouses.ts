@@ -65,7 +65,7 @@ export const warehouseRoutes = {
     method: 'DELETE',
     path: '/warehouses/{id}',
     access: 'store',
-    summary: 'Delete a warehouse that holds no stock',
+    summary: 'Delete a warehouse that holds no stock and that no published product depends on',
     input: idInput,
     output: warehouseSchema,
   },

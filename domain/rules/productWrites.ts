@@ -8,6 +8,7 @@ import {
 } from '../contract/products';
 import { isGreaterThan } from './money';
 import { findConflicts } from './productConflicts';
+import { hasActiveLink, losesLastLink } from './products';
 import { applyProductCreation, applyProductUpdate } from './productUpdates';
 import { findStockLine, type WarehouseState } from './stockLines';
 import { findQuantityErrors } from './stockWrites';
@@ -19,22 +20,18 @@ export interface ProductFacts {
   hasOpenOrders: boolean;
 }
 
-function findPublishBlockers(product: ProductState): FieldError[] {
-  const errors: FieldError[] = [];
-  if (!product.stockLines.some((line) => line.warehouseActive)) {
-    errors.push({ path: 'stockLines', code: 'active_warehouse_required' });
-  }
-  if (product.photoIds.length === 0) errors.push({ path: 'photoIds', code: 'photo_required' });
-  return errors;
-}
-
 /** A blocker that a published product already had, such as a deactivated warehouse, blocks no other edit. */
 function findPublishErrors(before: ProductState | null, after: ProductState): FieldError[] {
   if (after.status !== 'published') return [];
-  const existingBlockers = before?.status === 'published' ? findPublishBlockers(before) : [];
-  return findPublishBlockers(after).filter(
-    ({ code }) => !existingBlockers.some((blocker) => blocker.code === code),
-  );
+  const wasPublished = before?.status === 'published';
+  const errors: FieldError[] = [];
+  if (wasPublished ? losesLastLink(before, after) : !hasActiveLink(after)) {
+    errors.push({ path: 'stockLines', code: 'active_warehouse_required' });
+  }
+  if (after.photoIds.length === 0 && (!wasPublished || before.photoIds.length > 0)) {
+    errors.push({ path: 'photoIds', code: 'photo_required' });
+  }
+  return errors;
 }
 
 function findProductErrors(

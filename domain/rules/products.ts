@@ -1,33 +1,43 @@
-import type { DisplayStatus, Product, ProductFields, ProductState } from '../contract/products';
+import type { DisplayStatus, Product, ProductFields, ProductState, ProductStock } from '../contract/products';
 import { buildFileUrl } from '../contract/urls';
 import { findStockLine, getLineAvailability, isLineLow } from './stockLines';
 import { normalizeDigits, normalizeSearchText } from './text';
 
 /** A product before and after a write. `before` is null for a new product. */
-export interface ProductChange {
-  before: ProductState | null;
-  after: ProductState;
+export interface ProductChange<State = ProductState> {
+  before: State | null;
+  after: State;
 }
 
 export function getTotalQuantity(product: ProductState): number {
   return product.stockLines.reduce((sum, line) => sum + line.quantity, 0);
 }
 
-export function getAvailableQuantity(product: ProductState): number {
+export function getAvailableQuantity(product: ProductStock): number {
   return product.stockLines.reduce((sum, line) => sum + getLineAvailability(line), 0);
 }
 
-export function getDisplayStatus(product: ProductState): DisplayStatus {
+export function getDisplayStatus(product: ProductStock): DisplayStatus {
   return product.status === 'published' && getAvailableQuantity(product) === 0
     ? 'out_of_stock'
     : product.status;
 }
 
-export function isLowStock(product: ProductState): boolean {
+export function isLowStock(product: ProductStock): boolean {
   return product.status === 'published' && product.stockLines.some(isLineLow);
 }
 
-export function affectsLowStockCount({ before, after }: ProductChange): boolean {
+export function hasActiveLink(product: ProductStock): boolean {
+  return product.stockLines.some((line) => line.warehouseActive);
+}
+
+/** Whether the change removes the last active link or, where all links are inactive, the last link. */
+export function losesLastLink(before: ProductStock, after: ProductStock): boolean {
+  if (hasActiveLink(before)) return !hasActiveLink(after);
+  return before.stockLines.length > 0 && after.stockLines.length === 0;
+}
+
+export function affectsLowStockCount({ before, after }: ProductChange<ProductStock>): boolean {
   return (before !== null && isLowStock(before)) !== isLowStock(after);
 }
 

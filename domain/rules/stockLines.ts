@@ -1,4 +1,4 @@
-import type { ProductState, StockLine } from '../contract/products';
+import type { ProductStock, StockLine } from '../contract/products';
 import type { Warehouse } from '../contract/warehouses';
 
 export const DEFAULT_LOW_STOCK_THRESHOLD = 10;
@@ -9,13 +9,13 @@ export function getStockLineId(productId: string, warehouseId: string): string {
   return `${productId}_${warehouseId}`;
 }
 
-export function findStockLine(product: ProductState, warehouseId: string): StockLine | undefined {
+export function findStockLine(product: ProductStock, warehouseId: string): StockLine | undefined {
   return product.stockLines.find((line) => line.warehouseId === warehouseId);
 }
 
 /** The product's line in the warehouse, or the empty line that linking them would create. */
 export function getOrCreateStockLine(
-  product: ProductState,
+  product: ProductStock,
   warehouseId: string,
   warehouses: readonly WarehouseState[],
 ): StockLine {
@@ -32,14 +32,14 @@ export function getOrCreateStockLine(
   );
 }
 
-export function upsertStockLine<State extends ProductState>(product: State, line: StockLine): State {
+export function upsertStockLine<State extends ProductStock>(product: State, line: StockLine): State {
   const stockLines = findStockLine(product, line.warehouseId)
     ? product.stockLines.map((other) => (other.warehouseId === line.warehouseId ? line : other))
     : [...product.stockLines, line];
   return { ...product, stockLines };
 }
 
-export function removeStockLines<State extends ProductState>(
+export function removeStockLines<State extends ProductStock>(
   product: State,
   warehouseIds: readonly string[],
 ): State {
@@ -49,7 +49,7 @@ export function removeStockLines<State extends ProductState>(
   };
 }
 
-export function applyWarehouseState<State extends ProductState>(
+export function applyWarehouseState<State extends ProductStock>(
   product: State,
   warehouse: WarehouseState,
 ): State {
@@ -81,7 +81,7 @@ export interface StockLineDiff {
 }
 
 /** The lines whose stored values differ between two states of a product. */
-export function diffStockLines(previous: ProductState | null, next: ProductState): StockLineDiff[] {
+export function diffStockLines(previous: ProductStock | null, next: ProductStock): StockLineDiff[] {
   const allLines = [...(previous?.stockLines ?? []), ...next.stockLines];
   const warehouseIds = [...new Set(allLines.map((line) => line.warehouseId))];
   return warehouseIds

@@ -15,12 +15,14 @@ export interface JobPayloads {
   deleteExpiredData: unknown;
 }
 
-/** A job that fails is tried 25 times over about four days. */
+/** Inserts a job for each payload. A job that fails is tried 25 times over about four days. */
 export function buildJobInsert<Name extends keyof JobPayloads>(
   name: Name,
-  payload: JobPayloads[Name],
+  payloads: readonly JobPayloads[Name][],
 ): RawBuilder<unknown> {
-  return sql`select from graphile_worker.add_job(${name}, ${JSON.stringify(payload)})`;
+  return sql`
+    select from json_array_elements(${JSON.stringify(payloads)}) as payload, graphile_worker.add_job(${name}, payload)
+  `;
 }
 
 /** Queues a job in the caller's transaction. */
@@ -29,5 +31,5 @@ export async function queueJob<Name extends keyof JobPayloads>(
   name: Name,
   payload: JobPayloads[Name],
 ): Promise<void> {
-  await buildJobInsert(name, payload).execute(db);
+  await buildJobInsert(name, [payload]).execute(db);
 }

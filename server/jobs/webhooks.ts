@@ -7,15 +7,19 @@ import { buildJobInsert, type JobPayloads } from './queue';
 
 const DELIVERY_TIMEOUT_MS = 15_000;
 
+/** Queues one event for each of `payloads`. */
 export function queueWebhook<Type extends WebhookType>(
   transaction: StoreTransaction,
   type: Type,
-  data: WebhookData<Type>,
+  ...payloads: WebhookData<Type>[]
 ): void {
-  if (!transaction.settings.webhook) return;
-  const fields: WebhookData<WebhookType> = data;
-  const event = { type, timestamp: transaction.now, data: { storeId: transaction.storeId, ...fields } };
-  transaction.sendStatement(buildJobInsert('sendWebhook', { id: randomUUID(), event }));
+  const { settings, storeId, now } = transaction;
+  if (!settings.webhook) return;
+  const jobs = payloads.map((fields: WebhookData<WebhookType>) => ({
+    id: randomUUID(),
+    event: { type, timestamp: now, data: { storeId, ...fields } },
+  }));
+  transaction.sendStatement(buildJobInsert('sendWebhook', jobs));
 }
 
 export async function sendWebhook(

@@ -1,18 +1,21 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { writeFile } from 'node:fs/promises';
 import { dirname, extname } from 'node:path';
 import type { Readable } from 'node:stream';
-import { buffer, text } from 'node:stream/consumers';
+import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { fileURLToPath } from 'node:url';
 import pLimit from 'p-limit';
-import { ApiError, createValidationError, type FieldError } from '@midmak/domain/contract/errors';
+import { ApiError, createFieldError, createValidationError } from '@midmak/domain/contract/errors';
 import { LIMITS } from '@midmak/domain/contract/limits';
 import type { Sheet } from '@midmak/domain/rules/imports/sheet';
+import type { FileStream } from '../services';
 import { formatJsonLine, parseJsonLines } from './jsonLines';
 import type { ReadMessage, RowBatches, SheetLayout, WorkerCommand } from './protocol';
+import { spoolFile } from './spoolFile';
 
-const WORKER_HEAP_MEGABYTES: Record<WorkerCommand, number> = { read: 160, write: 256 };
+const WORKER_HEAP_MEGABYTES = 160;
 const WORKER_TIMEOUT_MS = 60_000;
 
 /** `worker.js` beside the bundle, or `worker.ts` beside this source file. */
@@ -21,19 +24,13 @@ const LOADER_ARGUMENTS = WORKER_PATH.endsWith('.ts') ? ['--import', 'tsx'] : [];
 
 const limitWorkers = pLimit(1);
 
-/** The answer for a worker that ran out of memory. */
-const EXHAUSTION_ERRORS: Record<WorkerCommand, FieldError> = {
-  read: { path: 'file', code: 'sheet_too_large', limit: LIMITS.importUnpackedBytes },
-  write: { path: 'format', code: 'export_too_large' },
-};
-
 /** In a child process, a workbook blocks no request, cannot exhaust the server's heap, and leaves nothing behind. */
 async function runWorker<Output>(
   command: WorkerCommand,
   input: Iterable<Buffer> | AsyncIterable<string>,
   readOutput: (stdout: Readable) => Promise<Output>,
 ): Promise<Output> {
-  const heapArgument = `--max-old-space-size=${WORKER_HEAP_MEGABYTES[command]}`;
+  const heapArgument = `--max-old-space-size=${WORKER_HEAP_MEGABYTES}`;
   const worker = spawn(process.execPath, [heapArgument, ...LOADER_ARGUMENTS, WORKER_PATH, command], {
     cwd: dirname(WORKER_PATH),
     env: {},
@@ -47,9 +44,11 @@ async function runWorker<Output>(
   ]);
   if (worker.killed)
     throw new ApiError('unavailable', { message: `The workbook took longer than ${WORKER_TIMEOUT_MS} ms` });
-  if (worker.signalCode) throw createValidationError([EXHAUSTION_ERRORS[command]]);
+  // A worker that runs out of heap aborts.
+  if (worker.signalCode && command === 'read')
+    throw createFieldError('file', 'sheet_too_large', LIMITS.importUnpackedBytes);
   if (worker.exitCode !== 0)
-    throw new Error(`The workbook worker exited with code ${worker.exitCode}: ${stderr}`);
+    throw new Error(`The workbook worker exited with ${worker.exitCode ?? worker.signalCode}: ${stderr}`);
   if (inputResult.status === 'rejected') throw inputResult.reason;
   return output;
 }
@@ -71,10 +70,12 @@ export async function readWorkbook(content: Buffer): Promise<Sheet[]> {
   return sheets;
 }
 
-export function writeWorkbook(layout: SheetLayout, batches: RowBatches): Promise<Buffer> {
+export function writeWorkbook(layout: SheetLayout, batches: RowBatches): Promise<FileStream> {
   async function* generateLines(): AsyncGenerator<string> {
     yield formatJsonLine(layout);
     for await (const rows of batches) yield formatJsonLine(rows);
   }
-  return limitWorkers(() => runWorker('write', generateLines(), buffer));
+  return spoolFile((file) =>
+    limitWorkers(() => runWorker('write', generateLines(), (stdout) => writeFile(file, stdout))),
+  );
 }

@@ -14,7 +14,7 @@ const COMMANDS: Record<WorkerCommand, () => Promise<void>> = {
     const { writeXlsx } = await import('./xlsx/writeXlsx');
     const messages = parseJsonLines(process.stdin);
     const layout = (await messages.next()).value as SheetLayout;
-    await pipeline(await writeXlsx(layout, messages as RowBatches), process.stdout);
+    await pipeline(writeXlsx(layout, messages as RowBatches), process.stdout);
   },
 };
 

@@ -200,11 +200,53 @@ describeBackends((server) => {
 
     test('deleting an emptied warehouse unlinks it and keeps its past orders readable', async () => {
       const order = await orderProduct(seller, product, 100, 'delivered');
+      await updateProduct(seller, product, { status: 'hidden' });
       await seller.callRoute('deleteWarehouse', { id: lineKey.warehouseId });
 
       expect(listIds(await seller.listAll('listWarehouses'))).not.toContain(lineKey.warehouseId);
       expect(await readProduct(seller, product)).toMatchObject({ stockLines: [] });
       expect(await seller.callRoute('getOrder', { id: order.id })).toEqual(order);
+    });
+
+    describe('the emptied warehouse of a published product', () => {
+      const deleteWarehouse = () => seller.callRoute('deleteWarehouse', { id: lineKey.warehouseId });
+      const deactivateWarehouse = (id) => seller.callRoute('updateWarehouse', { id, active: false });
+
+      test('is deleted if the product has another active warehouse', async () => {
+        const { id } = await createWarehouse(seller);
+        await transferStock(id, 100);
+        await deleteWarehouse();
+
+        expect(await readProduct(seller, product)).toMatchObject({
+          status: 'published',
+          stockLines: [{ warehouseId: id, quantity: 100 }],
+        });
+      });
+
+      test('is kept if it is the only link', async () => {
+        await countStock(0);
+
+        await expect(deleteWarehouse()).rejects.toMatchObject({ status: 422, code: 'warehouse_in_use' });
+        expect(await readProduct(seller, product)).toMatchObject({ stockLines: [lineKey] });
+      });
+
+      test('is kept if the other link is inactive', async () => {
+        const { id } = await createWarehouse(seller);
+        await transferStock(id, 100);
+        await deactivateWarehouse(id);
+
+        await expect(deleteWarehouse()).rejects.toMatchObject({ code: 'warehouse_in_use' });
+      });
+
+      test('can be neither deleted nor unlinked after it is deactivated', async () => {
+        await countStock(0);
+        await deactivateWarehouse(lineKey.warehouseId);
+
+        await expect(deleteWarehouse()).rejects.toMatchObject({ code: 'warehouse_in_use' });
+        await expect(seller.callRoute('deleteStockLine', lineKey)).rejects.toMatchObject({
+          code: 'active_warehouse_required',
+        });
+      });
     });
 
     test('a deleted warehouse takes no stock', async () => {

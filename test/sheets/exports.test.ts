@@ -1,5 +1,7 @@
+import { buffer } from 'node:stream/consumers';
 import { strFromU8, unzipSync } from 'fflate';
 import { readSheet } from 'read-excel-file/node';
+import { writeXlsx } from '@midmak/server/sheets/xlsx/writeXlsx';
 import { deliverSale } from '../support/actions';
 import { setUpServer } from '../support/backends';
 import { adjustBalance, createProduct, createSeller, createWarehouse } from '../support/factories';
@@ -81,6 +83,15 @@ test('XLSX holds codes and names as text, and amounts and quantities as numbers'
   await createProduct(seller, { ...PRODUCT_FIELDS[0], stockLines });
   const [, row] = await readSheet(await exportProducts({}));
   expect(row).toEqual(['0017', '=بلوك 20 سم', '@Block; "20"', 'بلوك', 'قطعة', 2.4, null, null, 400]);
+});
+
+test('XLSX keeps each cell in its position across batches and past column Z', async () => {
+  const rows = [100, 200, 300].map((first) => Array.from({ length: 60 }, (_, index) => first + index));
+  const layout = { name: 'Wide', isRightToLeft: false, columnWidths: [10], frozenRowCount: 1 };
+
+  const content = await buffer(writeXlsx(layout, [rows.slice(0, 2), rows.slice(2)]));
+
+  expect(await readSheet(content)).toEqual(rows);
 });
 
 test('CSV escapes text that looks like a formula', async () => {

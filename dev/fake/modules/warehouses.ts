@@ -1,7 +1,11 @@
 import type { ProductState } from '@midmak/domain/contract/products';
 import type { Warehouse } from '@midmak/domain/contract/warehouses';
-import { applyWarehouseState, findStockLine, removeStockLines } from '@midmak/domain/rules/stockLines';
-import { assertWarehouseCapacity, assertWarehouseDeletable } from '@midmak/domain/rules/warehouses';
+import { applyWarehouseState, findStockLine } from '@midmak/domain/rules/stockLines';
+import {
+  assertWarehouseCapacity,
+  assertWarehouseDeletable,
+  unlinkDeletedWarehouse,
+} from '@midmak/domain/rules/warehouses';
 import { markChanged } from '@midmak/server/writes/storeWrite';
 import type { FakeContext, FakeHandlers } from '../context';
 import { cutPage } from '../table';
@@ -77,7 +81,7 @@ export const warehouseHandlers = {
     const { id } = request.input;
     writeStore(context, request, request.caller, (write) => {
       assertWarehouseDeletable(getWarehouse(write, write.storeId, id));
-      updateLinkedProducts(write, id, (product) => removeStockLines(product, [id]));
+      updateLinkedProducts(write, id, (product) => unlinkDeletedWarehouse(product, id));
       write.db.warehouses.updateRow(id, { active: false, deletedAt: write.now });
       announceWarehouse(write, id);
     });

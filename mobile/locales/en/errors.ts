@@ -78,6 +78,8 @@ export const errors = {
   product_has_open_orders: 'The product has open orders, so it can’t be deleted or have its unit changed.',
   warehouse_not_found: 'The warehouse was deleted.',
   warehouse_not_linked: 'The product is not stocked in that warehouse.',
+  warehouse_in_use:
+    'Some published products have no other active warehouse. Hide them or link another first.',
   warehouse_not_empty: 'The warehouse still holds stock. Transfer it or write it off first.',
   same_warehouse: 'Choose another warehouse.',
   stock_line_not_empty: 'To unlink, the quantity must be 0 with nothing reserved.',
@@ -102,7 +104,6 @@ export const errors = {
   sheet_too_large: 'The workbook holds more than 100 MB of data. Split it into smaller files.',
   too_many_rows: 'The file has more than 20,000 rows. Split it into smaller files.',
   too_many_columns: 'The file has more than 200 columns.',
-  export_too_large: 'The products are too much for an Excel file. Choose CSV.',
   column_not_found: 'The file has no such column.',
   unknown_unit: 'Unknown unit. Use bag, ton, m², m³, piece or meter.',
   other_currency: 'This is not the store’s currency.',

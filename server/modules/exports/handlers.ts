@@ -1,6 +1,7 @@
 import type { ExportFormat } from '@midmak/domain/contract/exports';
-import type { FileOutput } from '@midmak/domain/contract/route';
 import type { ModuleHandlers } from '../../context';
+import type { FileResponse } from '../../http/handlers';
+import type { FileStream } from '../../services';
 import { runSheetTask } from '../../sheets/queue';
 import { getStatement } from '../finance/queries';
 import { getStore } from '../stores/queries';
@@ -12,7 +13,7 @@ const CONTENT_TYPES: Record<ExportFormat, string> = {
   csv: 'text/csv; charset=utf-8',
 };
 
-function createDownload(baseName: string, format: ExportFormat, content: Buffer): FileOutput {
+function createDownload(baseName: string, format: ExportFormat, content: FileStream): FileResponse {
   return { content, contentType: CONTENT_TYPES[format], fileName: `${baseName}.${format}` };
 }
 

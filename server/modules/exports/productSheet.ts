@@ -8,11 +8,11 @@ import { CATEGORY_NAMES, UNIT_NAMES } from '@midmak/domain/rules/imports/valueNa
 import { listWarehouseHeadings } from '@midmak/domain/rules/imports/warehouseHeadings';
 import { findStockLine } from '@midmak/domain/rules/stockLines';
 import type { Context } from '../../context';
-import { ROWS_PER_BATCH } from '../../sheets/batchSize';
+import type { FileStream } from '../../services';
 import type { OutputCell } from '../../sheets/protocol';
 import { writeWorkbook } from '../../sheets/workbooks';
 import { writeCsv } from '../../sheets/writeCsv';
-import { mapProductRow, selectProducts } from '../products/queries';
+import { streamProducts } from '../products/queries';
 import { loadWarehouses } from '../warehouses/queries';
 import { createAmountCell, createLabelCell } from './cells';
 
@@ -59,33 +59,16 @@ function buildHeadingRow(warehouses: readonly Warehouse[], language: Language): 
   ].map(createLabelCell);
 }
 
-/** The store's products, oldest first. */
-async function* loadProductBatches(context: Context, storeId: string): AsyncGenerator<Product[]> {
-  const query = selectProducts(context.db)
-    .where('storeId', '=', storeId)
-    .where('deletedAt', 'is', null)
-    .orderBy('sequence')
-    .limit(ROWS_PER_BATCH);
-  let lastSequence: number | undefined = 0;
-  while (lastSequence !== undefined) {
-    const products: Product[] = (await query.where('sequence', '>', lastSequence).execute()).map((row) =>
-      mapProductRow(context, row),
-    );
-    yield products;
-    lastSequence = products.at(-1)?.sequence;
-  }
-}
-
 export async function writeProductSheet(
   context: Context,
   storeId: string,
   { format, language }: { format: ExportFormat; language: Language },
-): Promise<Buffer> {
+): Promise<FileStream> {
   const warehouses = await loadWarehouses(context, storeId);
 
   async function* generateRows(): AsyncGenerator<OutputCell[][]> {
     yield [buildHeadingRow(warehouses, language)];
-    for await (const products of loadProductBatches(context, storeId)) {
+    for await (const products of streamProducts(context, storeId)) {
       yield products.map((product) => buildProductRow(product, warehouses, language));
     }
   }

@@ -3,6 +3,7 @@ import type { LedgerEntry, Statement } from '@midmak/domain/contract/finance';
 import type { Store } from '@midmak/domain/contract/stores';
 import { splitIntoChunks } from '@midmak/domain/rules/collections';
 import { getStoreTime } from '@midmak/domain/rules/time';
+import type { FileStream } from '../../services';
 import { ROWS_PER_BATCH } from '../../sheets/batchSize';
 import type { OutputCell } from '../../sheets/protocol';
 import { writeWorkbook } from '../../sheets/workbooks';
@@ -57,7 +58,11 @@ function buildSumRow(label: string, amount: string, typeName: string | null = nu
   return [createLabelCell(label), typeName, null, createAmountCell(amount)];
 }
 
-export function writeStatementSheet(statement: Statement, store: Store, language: Language): Promise<Buffer> {
+export function writeStatementSheet(
+  statement: Statement,
+  store: Store,
+  language: Language,
+): Promise<FileStream> {
   const labels = LABELS[language];
   const rows: OutputCell[][] = [
     [labels.title, statement.month].map(createLabelCell),

@@ -23,6 +23,6 @@ export function createNotifications(
   markChanged(transaction, 'notifications', 'home');
 
   if (!transaction.pushSender) return;
-  for (const notification of notifications)
-    transaction.sendStatement(buildJobInsert('sendPush', { userId: store.ownerUid, notification }));
+  const jobs = notifications.map((notification) => ({ userId: store.ownerUid, notification }));
+  transaction.sendStatement(buildJobInsert('sendPush', jobs));
 }

@@ -1,6 +1,6 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { requireRecord } from '@midmak/domain/contract/errors';
-import type { Product, StockLine } from '@midmak/domain/contract/products';
+import type { Product, ProductStock, StockLine } from '@midmak/domain/contract/products';
 import { deriveProductFields, getSkuKey } from '@midmak/domain/rules/products';
 import { getStockLineId } from '@midmak/domain/rules/stockLines';
 import type { Context } from '../../context';
@@ -8,6 +8,8 @@ import type { Database } from '../../db/database';
 import { isAnyOf, isInSubquery } from '../../db/expressions';
 import { precompileQuery } from '../../db/precompile';
 import type { DB } from '../../db/schema.generated';
+import { streamBatches } from '../../db/streaming';
+import { ROWS_PER_BATCH } from '../../sheets/batchSize';
 
 type StockLineTuple = [
   warehouseId: string,
@@ -92,6 +94,34 @@ const selectProductsByOrderId = precompileQuery<{ orderId: string }>()((db, para
 export async function loadOrderedProducts(context: Context, orderId: string): Promise<Product[]> {
   const rows = await selectProductsByOrderId(context.db, { orderId });
   return rows.map((row) => mapProductRow(context, row));
+}
+
+/** The store's products, oldest first. */
+export async function* streamProducts(context: Context, storeId: string): AsyncGenerator<Product[]> {
+  const query = selectProducts(context.db)
+    .where('storeId', '=', storeId)
+    .where('deletedAt', 'is', null)
+    .where('sequence', 'is not', null)
+    .orderBy('sequence');
+  for await (const rows of streamBatches(query, ROWS_PER_BATCH))
+    yield rows.map((row) => mapProductRow(context, row));
+}
+
+export async function* streamLinkedProducts(
+  { db }: Context,
+  warehouseId: string,
+): AsyncGenerator<ProductStock[]> {
+  const productIds = db.selectFrom('stockLines').select('productId').where('warehouseId', '=', warehouseId);
+  const query = db
+    .selectFrom('products')
+    .select(['id', 'status', stockLineTuples.as('stockLines')])
+    .where(isInSubquery('id', productIds));
+  for await (const rows of streamBatches(query, ROWS_PER_BATCH)) {
+    yield rows.map((row) => ({
+      ...row,
+      stockLines: row.stockLines.map((tuple) => mapStockLine(row.id, tuple)),
+    }));
+  }
 }
 
 export async function getProduct(context: Context, storeId: string, id: string): Promise<Product> {

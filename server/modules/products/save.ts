@@ -1,4 +1,5 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
+import type { ProductState } from '@midmak/domain/contract/products';
 import { splitIntoChunks } from '@midmak/domain/rules/collections';
 import { describeLowStock } from '@midmak/domain/rules/notifications';
 import { affectsLowStockCount, type ProductChange } from '@midmak/domain/rules/products';
@@ -7,16 +8,14 @@ import { queueWebhook } from '../../jobs/webhooks';
 import { markChanged, type StoreTransaction } from '../../writes/storeWrite';
 import { createNotifications } from '../notifications/save';
 import { buildStockWrites, type MovementCause } from '../stock/statements';
-import { buildAvailabilityUpdate, buildProductUpsert } from './statements';
+import { buildAvailabilityUpdate, buildProductUpsert, deriveAvailabilityRow } from './statements';
 
-/** The number of products that a bulk write loads and saves at a time, which bounds its memory. */
-export const PRODUCT_BATCH_SIZE = 2500;
+const PRODUCT_IDS_PER_WEBHOOK = 2500;
 
 export function announceProductChanges(transaction: StoreTransaction, changedIds: readonly string[]): void {
   markChanged(transaction, 'catalogue');
-  for (const productIds of splitIntoChunks(changedIds, PRODUCT_BATCH_SIZE)) {
-    queueWebhook(transaction, 'product.changed', { productIds });
-  }
+  const payloads = splitIntoChunks(changedIds, PRODUCT_IDS_PER_WEBHOOK).map((productIds) => ({ productIds }));
+  queueWebhook(transaction, 'product.changed', ...payloads);
 }
 
 export function addToProductCount(transaction: StoreTransaction, delta: number): void {
@@ -30,13 +29,13 @@ function saveChanges(
   transaction: StoreTransaction,
   changes: readonly ProductChange[],
   cause: MovementCause,
-  buildProductWrite: typeof buildProductUpsert,
+  buildProductWrite: (products: ProductState[]) => RawBuilder<unknown>,
 ): void {
   if (changes.length === 0) return;
   const products = changes.map((change) => change.after);
   const diffs = changes.flatMap(({ before, after }) => diffStockLines(before, after));
   transaction.sendStatement(
-    sql`${buildStockWrites(transaction, diffs, cause)} ${buildProductWrite(transaction, products)}`,
+    sql`${buildStockWrites(transaction, diffs, cause)} ${buildProductWrite(products)}`,
   );
 
   if (changes.some(affectsLowStockCount)) markChanged(transaction, 'home');
@@ -53,7 +52,7 @@ export function saveProductChanges(
   changes: readonly ProductChange[],
   cause: MovementCause,
 ): void {
-  saveChanges(transaction, changes, cause, buildProductUpsert);
+  saveChanges(transaction, changes, cause, (products) => buildProductUpsert(transaction, products));
   addToProductCount(transaction, changes.filter((change) => !change.before).length);
 }
 
@@ -63,5 +62,7 @@ export function saveStockChanges(
   changes: readonly ProductChange[],
   cause: MovementCause,
 ): void {
-  return saveChanges(transaction, changes, cause, buildAvailabilityUpdate);
+  saveChanges(transaction, changes, cause, (products) =>
+    buildAvailabilityUpdate(transaction, products.map(deriveAvailabilityRow)),
+  );
 }

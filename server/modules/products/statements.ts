@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { ProductState } from '@midmak/domain/contract/products';
+import type { ProductState, ProductStock } from '@midmak/domain/contract/products';
 import {
   getAvailableQuantity,
   getDisplayStatus,
@@ -12,13 +12,18 @@ import type { Products } from '../../db/schema.generated';
 import type { StoreTransaction } from '../../writes/storeWrite';
 
 type AvailabilityColumns = Pick<Products, 'displayStatus' | 'isLowStock' | 'availableQuantity'>;
+export type AvailabilityRow = AvailabilityColumns & { id: string };
 
-function deriveAvailabilityColumns(product: ProductState): AvailabilityColumns {
+function deriveAvailabilityColumns(product: ProductStock): AvailabilityColumns {
   return {
     displayStatus: getDisplayStatus(product),
     isLowStock: isLowStock(product),
     availableQuantity: getAvailableQuantity(product),
   };
+}
+
+export function deriveAvailabilityRow(product: ProductStock): AvailabilityRow {
+  return { id: product.id, ...deriveAvailabilityColumns(product) };
 }
 
 export function deriveProductColumns(
@@ -75,11 +80,9 @@ export function buildProductUpsert(
 /** Updates only the columns that follow from the products' stock. */
 export function buildAvailabilityUpdate(
   transaction: StoreTransaction,
-  products: readonly ProductState[],
+  rows: readonly AvailabilityRow[],
 ): RawBuilder<unknown> {
-  const columnsById = Object.fromEntries(
-    products.map((product) => [product.id, deriveAvailabilityColumns(product)]),
-  );
+  const columnsById = Object.fromEntries(rows.map(({ id, ...columns }) => [id, columns]));
   return sql`
     update products set
       revision = ${transaction.store.revision},

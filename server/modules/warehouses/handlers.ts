@@ -1,14 +1,15 @@
 import type { Updateable } from 'kysely';
-import type { ProductState } from '@midmak/domain/contract/products';
-import { splitIntoChunks } from '@midmak/domain/rules/collections';
-import { applyWarehouseState, removeStockLines } from '@midmak/domain/rules/stockLines';
-import { assertWarehouseCapacity, assertWarehouseDeletable } from '@midmak/domain/rules/warehouses';
+import { applyWarehouseState } from '@midmak/domain/rules/stockLines';
+import {
+  assertWarehouseCapacity,
+  assertWarehouseDeletable,
+  unlinkDeletedWarehouse,
+} from '@midmak/domain/rules/warehouses';
 import type { ModuleHandlers } from '../../context';
 import type { Warehouses } from '../../db/schema.generated';
 import { markChanged, writeStore, type StoreTransaction } from '../../writes/storeWrite';
 import { announceRenamedWarehouse } from '../orders/openOrders';
-import { loadProducts } from '../products/queries';
-import { PRODUCT_BATCH_SIZE, saveStockChanges } from '../products/save';
+import { updateLinkedProducts } from './linkedProducts';
 import { getWarehouse, getWarehouseRecord, listWarehouses, loadWarehouses } from './queries';
 
 async function saveWarehouse(
@@ -22,28 +23,6 @@ async function saveWarehouse(
     .where('id', '=', id)
     .execute();
   markChanged(transaction, 'catalogue');
-}
-
-/** For a change that alters what is available but no quantity, and so leaves no movement. */
-async function updateLinkedProducts(
-  transaction: StoreTransaction,
-  warehouseId: string,
-  update: (product: ProductState) => ProductState,
-): Promise<void> {
-  const lines = await transaction.db
-    .selectFrom('stockLines')
-    .select('productId')
-    .where('warehouseId', '=', warehouseId)
-    .execute();
-  for (const batch of splitIntoChunks(lines, PRODUCT_BATCH_SIZE)) {
-    const products = await loadProducts(
-      transaction,
-      transaction.storeId,
-      batch.map((line) => line.productId),
-    );
-    const changes = products.map((before) => ({ before, after: update(before) }));
-    saveStockChanges(transaction, changes, { reason: 'counted' });
-  }
 }
 
 export const warehouseHandlers = {
@@ -83,7 +62,7 @@ export const warehouseHandlers = {
     const { id } = request.input;
     await writeStore(context, request, request.caller, async (transaction) => {
       assertWarehouseDeletable(await getWarehouse(transaction, transaction.storeId, id));
-      await updateLinkedProducts(transaction, id, (product) => removeStockLines(product, [id]));
+      await updateLinkedProducts(transaction, id, (product) => unlinkDeletedWarehouse(product, id));
       await saveWarehouse(transaction, id, { active: false, deletedAt: transaction.now });
     });
     return getWarehouseRecord(context, request.caller.storeId, id);

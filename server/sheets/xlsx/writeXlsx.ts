@@ -1,30 +1,35 @@
-import type { Readable } from 'node:stream';
-import writeXlsxFile, { type Cell, type Row } from 'write-excel-file/node';
-import type { OutputCell, RowBatches, SheetLayout } from '../protocol';
+import { Zip, ZipDeflate } from 'fflate';
+import type { RowBatches, SheetLayout } from '../protocol';
+import { XML_DECLARATION } from './markup';
+import { buildPackageParts, WORKSHEET_PATH } from './packageParts';
+import { generateWorksheetXml } from './worksheetXml';
 
-/** The format `@` keeps `0017` as text when the seller edits the cell. */
-function convertCell(cell: OutputCell): Cell {
-  if (cell === null || typeof cell === 'number') return cell;
-  if (typeof cell === 'string') return { type: String, value: cell, format: '@' };
-  switch (cell.type) {
-    case 'label':
-      return { type: String, value: cell.value, fontWeight: 'bold' };
-    case 'amount':
-      // An amount has at most 14 digits, and a double preserves 15.
-      return { type: Number, value: Number(cell.value), format: '#,##0.00' };
-    case 'time':
-      return { type: Date, value: new Date(cell.value), format: 'yyyy-mm-dd hh:mm' };
-  }
-}
+const COMPRESSION_LEVEL = 3;
 
-export async function writeXlsx(layout: SheetLayout, batches: RowBatches): Promise<Readable> {
-  const rows: Row[] = [];
-  for await (const batch of batches) rows.push(...batch.map((cells) => cells.map(convertCell)));
-  const workbook = writeXlsxFile(rows, {
-    sheet: layout.name,
-    rightToLeft: layout.isRightToLeft,
-    columns: layout.columnWidths.map((width) => ({ width })),
-    stickyRowsCount: layout.frozenRowCount,
+/** Yields the workbook's bytes batch by batch, so memory does not grow with the number of rows. */
+export async function* writeXlsx(layout: SheetLayout, batches: RowBatches): AsyncGenerator<Uint8Array> {
+  const pendingChunks: Uint8Array[] = [];
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    pendingChunks.push(chunk);
   });
-  return workbook.toStream();
+
+  async function* writePart(
+    path: string,
+    texts: AsyncIterable<string> | string[],
+  ): AsyncGenerator<Uint8Array> {
+    const part = new ZipDeflate(path, { level: COMPRESSION_LEVEL });
+    zip.add(part);
+    part.push(Buffer.from(XML_DECLARATION));
+    for await (const text of texts) {
+      part.push(Buffer.from(text));
+      yield* pendingChunks.splice(0);
+    }
+    part.push(new Uint8Array(), true);
+  }
+
+  for (const [path, xml] of Object.entries(buildPackageParts(layout.name))) yield* writePart(path, [xml]);
+  yield* writePart(WORKSHEET_PATH, generateWorksheetXml(layout, batches));
+  zip.end();
+  yield* pendingChunks;
 }
