@@ -18,8 +18,14 @@ const STATE_SCENES = LIST_SCENES.filter(([name]) =>
 async function signInWithSystemAppearance(app, credentials) {
   await app.signIn(credentials);
   await app.getTab('More').click();
-  await app.getControl('radio', app.t('more.appearances.system')).click();
-  await app.page.waitForTimeout(2000);
+  const systemOption = app.getControl('radio', app.t('more.appearances.system'));
+  // The preference is written behind the first sync, and must be stored before a scene reloads the page.
+  await expect(async () => {
+    await systemOption.click();
+    await app.page.waitForTimeout(3000);
+    await app.page.reload();
+    expect(await systemOption.isChecked()).toBe(true);
+  }).toPass();
 }
 
 test('the demo store, online and offline', async ({ app, server, language }) => {
