@@ -12,7 +12,8 @@ export async function findSceneRecords(seller) {
     warehouseId: products[0].stockLines[0].warehouseId,
     draftProductId: findId(products, 'draft'),
     hiddenProductId: findId(products, 'hidden'),
-    reviewId: reviews.at(-1).id,
+    reviewId: reviews[0].id,
+    answeredReviewId: reviews.find((review) => review.reply)?.id,
     getOrderId: (status) => findId(orders, status),
     getTicketId: (status) => findId(tickets, status),
   };
@@ -35,17 +36,23 @@ export const LIST_SCENES = [
   ['notifications', '/notifications'],
 ];
 
-export function scrollToEnd({ page }) {
+function scrollDown({ page }, distance) {
   return async () => {
     await page.waitForTimeout(1000);
     await page.mouse.move(8, 400);
-    await page.mouse.wheel(0, 5000);
+    await page.mouse.wheel(0, distance);
   };
+}
+
+export function scrollToEnd(app) {
+  return scrollDown(app, 5000);
 }
 
 export function listRecordScenes(app, { product, warehouseId, reviewId, getOrderId, getTicketId }) {
   return [
     ['more', '/more'],
+    ['ledger', '/finance', scrollDown(app, 520)],
+    ['sales-end', '/sales', scrollToEnd(app)],
     ['product', `/products/${product.id}`],
     ['product-end', `/products/${product.id}`, scrollToEnd(app)],
     ['product-stock', `/products/${product.id}/stock`],
@@ -61,7 +68,7 @@ export function listRecordScenes(app, { product, warehouseId, reviewId, getOrder
 
 export function listFormScenes(
   app,
-  { product, warehouseId, draftProductId, hiddenProductId, getOrderId, getTicketId },
+  { product, warehouseId, draftProductId, hiddenProductId, answeredReviewId, getOrderId, getTicketId },
 ) {
   const { t, page } = app;
   const selectAll = [t('common.select'), t('common.selectAll')];
@@ -130,6 +137,8 @@ export function listFormScenes(
       t('media.takePhoto'),
       t('media.capture'),
     ],
+    ['review-answered', `/reviews/${answeredReviewId}`],
+    ['ticket-photo', `/support/${getTicketId('open')}`, t('support.photo')],
     ['ticket-new', '/support/new'],
     ['ticket-attach', '/support/new', t('support.attach')],
     ['ticket-link-order', '/support/new', t('support.linkOrder')],

@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { SELLER_LOGIN } from '@midmak/dev/demo/logins';
 import { seedDemoStore } from '@midmak/dev/demo/seedDemoStore';
 import { ApiError } from '@midmak/domain/contract/errors';
 import { expect, test } from '../e2e/fixtures';
+import { chooseLibraryPhoto, fillFields } from '../e2e/steps';
+import { createFundedSeller, createTicket, orderProduct, requestWithdrawal } from '../support/actions';
 import { createAppPage } from '../support/appPage';
 import { createTestClient } from '../support/client';
 import { createProduct, createStockedProduct, createUser, createWarehouse } from '../support/factories';
@@ -128,6 +131,7 @@ test('queued, rejected and conflicting edits', async ({ app, seller, language })
       t('common.save'),
     ],
     ['queued', '/sync'],
+    ['sign-out', '/more', t('more.signOut')],
     ['discard', '/sync', t('sync.discard')],
   ]);
 
@@ -151,6 +155,56 @@ test('queued, rejected and conflicting edits', async ({ app, seller, language })
   expect(problems).toEqual([]);
 });
 
+test('field errors, notices and toasts', async ({ app, server, language }) => {
+  const { t, page } = app;
+  const seller = await createFundedSeller(server, '300.00');
+  const product = await createStockedProduct(seller);
+  const ticket = await createTicket(seller);
+  await signInWithSystemAppearance(app, seller.credentials);
+
+  const problems = await captureScenes(app, language, 'feedback', [
+    [
+      'withdrawal-error',
+      '/withdrawals/new',
+      () => fillFields(app, { 'withdrawals.amount': '350' }),
+      t('withdrawals.send'),
+    ],
+    ['withdrawals', '/withdrawals', () => requestWithdrawal(seller, '200.00')],
+    ['finance', '/finance'],
+    ['withdrawal-open', '/withdrawals/new'],
+    ['bank-error', '/bank', () => fillFields(app, { 'bank.iban': 'SA03 8000' }), t('common.save')],
+    ['bank-replace', '/bank', () => fillFields(app, { 'bank.iban': 'SA4420000001234567891234' })],
+    ['ticket-errors', '/support/new', t('support.send')],
+    [
+      'ticket-reply',
+      `/support/${ticket.id}`,
+      () => fillFields(app, { 'support.reply': 'هذه صورة من كشف البنك، ولا يظهر فيها أي تحويل.' }),
+      t('support.attach'),
+      () => chooseLibraryPhoto(app),
+    ],
+    ['not-found', `/support/${randomUUID()}`],
+    [
+      'notification-banner',
+      '/notifications',
+      () => page.waitForTimeout(2000),
+      () => orderProduct(seller, product, 30),
+    ],
+    [
+      'session-expired',
+      '/finance',
+      () =>
+        seller.callRoute('changePassword', {
+          password: seller.credentials.password,
+          newPassword: randomUUID(),
+        }),
+      () => page.reload(),
+      () => app.getButton(t('auth.signIn')).waitFor(),
+    ],
+  ]);
+
+  expect(problems).toEqual([]);
+});
+
 test('the screens before a store exists', async ({ app, server, seller, language, context }) => {
   const { t } = app;
   await signInWithSystemAppearance(app, seller.credentials);
@@ -168,6 +222,18 @@ test('the screens before a store exists', async ({ app, server, seller, language
     ['sign-up', '/sign-up'],
     ['link-sent', '/sign-up?email=name@example.com', t('auth.sendLink')],
     ['set-password', '/set-password?token=example'],
+    [
+      'link-expired',
+      '/set-password?token=example',
+      () => fillFields(app, { 'auth.newPassword': randomUUID() }),
+      t('auth.saveAndSignIn'),
+    ],
+    [
+      'sign-in-refused',
+      '/sign-in',
+      () => fillFields(app, { 'auth.email': 'name@example.com', 'auth.password': 'incorrect' }),
+      t('auth.signIn'),
+    ],
   ]);
   await app.openPath('/');
   await app.submitSignIn((await createUser(server)).credentials);
