@@ -1,6 +1,6 @@
 export const account = {
   auth: {
-    logo: 'صفوف من الطوب',
+    logo: 'شعار مدماك',
     tagline: 'متجرك لمواد البناء، تديره من جوالك',
     email: 'البريد الإلكتروني',
     password: 'كلمة المرور',
@@ -11,7 +11,7 @@ export const account = {
     noAccount: 'ليس لديك حساب؟',
     sessionExpired: 'يلزم تسجيل الدخول من جديد. تعديلاتك ومسوداتك محفوظة.',
     sendLink: 'إرسال الرابط',
-    checkMail: 'الرابط في بريدك',
+    checkMail: 'تحقق من بريدك',
     noMail: 'لم تصلني الرسالة',
     SignUp: {
       title: 'إنشاء حساب',
@@ -21,7 +21,7 @@ export const account = {
     ForgotPassword: {
       title: 'استعادة كلمة المرور',
       explanation: 'سنرسل إلى بريدك رابطاً لاختيار كلمة مرور جديدة.',
-      sent: 'إن كان للبريد {{email}} حساب فسيصله الرابط خلال لحظات.',
+      sent: 'إذا كان البريد {{email}} مسجّلاً لدينا فسيصله الرابط خلال لحظات.',
     },
     choosePassword: 'اختيار كلمة المرور',
     saveAndSignIn: 'حفظ ودخول',
@@ -36,7 +36,7 @@ export const account = {
     crNumber: 'رقم السجل التجاري',
     crShort: 'س.ت',
     currency: 'العملة',
-    currencyHint: 'تحدد توقيت المتجر أيضاً، ولا يمكن تغييرها لاحقاً.',
+    currencyHint: 'العملة تحدد توقيت المتجر، ولا يمكن تغييرها لاحقاً.',
     create: 'إنشاء المتجر',
   },
   profile: {

@@ -19,7 +19,7 @@ export const common = {
     loadMore: 'عرض المزيد',
     needsConnection: 'هذا الإجراء يحتاج إلى اتصال بالإنترنت.',
     noResults: 'لا توجد نتائج',
-    noResultsHint: 'جرّب كلمات أقل أو تصفية أخرى.',
+    noResultsHint: 'جرّب كلمة أخرى أو غيّر التصفية.',
     notFound: 'غير موجود',
     noValue: 'بدون',
     preview: 'معاينة',
@@ -42,8 +42,8 @@ export const common = {
   form: {
     choose: 'اختيار',
     optional: 'اختياري',
-    showCharacters: 'إظهار الأحرف',
-    hideCharacters: 'إخفاء الأحرف',
+    showCharacters: 'إظهار كلمة المرور',
+    hideCharacters: 'إخفاء كلمة المرور',
     leaveTitle: 'الخروج بدون حفظ؟',
     leaveMessage: 'يمكنك إبقاء ما كتبته على هذا الجهاز وإكماله لاحقاً.',
     keepEditing: 'متابعة التعديل',
@@ -59,7 +59,7 @@ export const common = {
     camera: 'الكاميرا',
     capture: 'التقاط',
     cameraFailed: 'تعذّر تشغيل الكاميرا. أغلق التطبيقات التي تستخدمها أو اختر من الصور.',
-    tooMany: 'لا يوجد مكان لكل الصور. عدد المضاف منها: {{limit}}.',
+    tooMany: 'الصور أكثر من المسموح، فأضفنا منها {{limit}} فقط.',
     denied: {
       camera: 'يحتاج مدماك إلى إذن الكاميرا لالتقاط الصورة.',
       library: 'يحتاج مدماك إلى إذن الوصول إلى صورك لاختيار الصورة.',

@@ -56,7 +56,7 @@ export const messages = {
     view: 'عرض',
     emptyTitle: 'لا توجد إشعارات',
     emptyMessage: 'تظهر هنا الطلبات والتقييمات والردود الجديدة.',
-    onlyWhileOpen: 'تظهر الإشعارات أثناء فتح مدماك.',
+    onlyWhileOpen: 'تصلك الإشعارات ما دام التطبيق مفتوحاً.',
     kind: {
       new_order: 'الطلبات الجديدة',
       order_cancelled: 'الطلبات الملغاة',
@@ -67,7 +67,7 @@ export const messages = {
     },
     newOrder: 'طلب جديد {{number}}',
     orderCancelled: 'أُلغي الطلب {{number}}',
-    lowStock: 'المخزون قارب النفاد',
+    lowStock: 'المخزون أوشك على النفاد',
     review: 'تقييم جديد: {{rating}} من 5',
     ticketReply: 'تحديث من الدعم على تذكرتك',
     withdrawalPaid: 'تم تحويل مبلغ السحب',

@@ -1,6 +1,6 @@
 export const account = {
   auth: {
-    logo: 'A course of bricks',
+    logo: 'Midmak logo',
     tagline: 'Run your building-materials store from your phone',
     email: 'Email',
     password: 'Password',
@@ -21,7 +21,7 @@ export const account = {
     ForgotPassword: {
       title: 'Reset password',
       explanation: 'We’ll email you a link to choose a new password.',
-      sent: 'If {{email}} has an account, a link is on its way to it.',
+      sent: 'If {{email}} has an account, a link is on its way.',
     },
     choosePassword: 'Choose a password',
     saveAndSignIn: 'Save and sign in',
@@ -52,7 +52,7 @@ export const account = {
     title: 'Delete account',
     irreversible: 'This can’t be undone',
     explanation:
-      'All your products are hidden. Your name, email, bank details and tickets are erased. The marketplace keeps its records of orders and money.',
+      'All your products will be hidden. Your name, email, bank details and tickets will be erased. The marketplace keeps its records of orders and money.',
     remainingBalance: 'Your balance is {{amount}}. We’ll open a ticket for the marketplace to settle it.',
     confirm: 'Delete my account',
     done: 'Your account was deleted',
@@ -74,7 +74,7 @@ export const account = {
     version: 'Midmak {{version}}',
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',
-    signOutMessage: 'The store’s data and any unsaved drafts are removed from this device.',
+    signOutMessage: 'The store’s data and any unsaved drafts will be removed from this device.',
     unsyncedTitle_one: '{{count}} edit has not synced',
     unsyncedTitle_other: '{{count}} edits have not synced',
     syncAndSignOut: 'Sync, then sign out',

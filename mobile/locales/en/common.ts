@@ -42,8 +42,8 @@ export const common = {
   form: {
     choose: 'Choose',
     optional: 'Optional',
-    showCharacters: 'Show characters',
-    hideCharacters: 'Hide characters',
+    showCharacters: 'Show password',
+    hideCharacters: 'Hide password',
     leaveTitle: 'Leave without saving?',
     leaveMessage: 'You can keep what you typed on this device and finish later.',
     keepEditing: 'Keep editing',
@@ -59,7 +59,7 @@ export const common = {
     camera: 'Camera',
     capture: 'Capture',
     cameraFailed: 'The camera did not start. Close other apps that use it, or choose from the library.',
-    tooMany: 'Not all of the photos fit. Added: {{limit}}.',
+    tooMany: 'Too many photos, so we added only {{limit}}.',
     denied: {
       camera: 'Allow Midmak to use the camera to take a photo.',
       library: 'Allow Midmak to see your photos to choose one.',

@@ -26,7 +26,7 @@ export const errors = {
   reservingOrders: 'Orders: {{numbers}}.',
   fileSizeLimit: 'The file is larger than {{megabytes}} MB.',
 
-  required: 'This is required.',
+  required: 'This field is required.',
   invalid: 'This value is not valid.',
   invalid_characters: 'Remove the unreadable characters.',
   invalid_email: 'Enter an email such as name@example.com.',
@@ -110,7 +110,7 @@ export const errors = {
   extra_cells: 'The row has more cells than there are headings. A separator may be inside a value.',
   converted_cell: 'The spreadsheet turned this into a date or a rounded number. Format the column as text.',
 
-  not_found: 'It was deleted, or the link is wrong.',
+  not_found: 'It may have been deleted, or the link is wrong.',
   rate_limited: 'Too many attempts. Wait a little and try again.',
   unavailable: 'The server is busy. Try again in a moment.',
   storage_full: 'The server has no room for files right now. Try again later.',

@@ -56,7 +56,7 @@ export const messages = {
     kind: {
       new_order: 'New orders',
       order_cancelled: 'Cancelled orders',
-      low_stock: 'Stock turning low',
+      low_stock: 'Low stock',
       review: 'New reviews',
       ticket_reply: 'Support replies',
       withdrawal_result: 'Withdrawal results',
