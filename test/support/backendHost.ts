@@ -8,7 +8,8 @@ import { createTestClient } from './client';
 
 /** What either backend attaches to: an HTTP server on a free loopback port, settings and services. */
 export async function startBackendHost(overrides) {
-  const httpServer = createServer();
+  // On a busy machine, a client can reuse a connection just as an idle timeout closes it.
+  const httpServer = createServer({ keepAliveTimeout: 0 });
   await once(httpServer.listen(0, '127.0.0.1'), 'listening');
   const origin = `http://127.0.0.1:${httpServer.address().port}`;
   const apiUrl = `${origin}/api`;
