@@ -33,18 +33,19 @@ export function AmountCard({
 }: PropsWithChildren<AmountCardProps>): ReactNode {
   const { formatMoney } = useFormatter();
   const positiveColor = isMain ? 'gold' : 'text';
+  const isLong = amount.length > MAX_LARGE_AMOUNT_LENGTH;
   return (
     <SectionCard gap={8} style={!isMain && styles.compact} {...card}>
       <Row gap={12}>
         <IconDisc name={icon} tone={tone} size={44} />
         <Column grow>
-          <AppText variant="caption" color="secondary">
+          <AppText variant="caption" color="secondary" maxFontSizeMultiplier={1.75}>
             {label}
           </AppText>
           <AppText
-            variant={isMain && amount.length <= MAX_LARGE_AMOUNT_LENGTH ? 'display' : 'figure'}
+            variant={isMain && !isLong ? 'display' : 'figure'}
             color={isNegative(amount) ? 'red' : positiveColor}
-            maxFontSizeMultiplier={1.15}
+            maxFontSizeMultiplier={isMain || isLong ? 1.2 : 1.5}
           >
             {formatMoney(amount)}
           </AppText>

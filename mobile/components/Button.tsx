@@ -31,7 +31,9 @@ export function Button({
   isPending,
 }: ButtonProps): ReactNode {
   const { colors, fills } = useAppearance();
-  const color = LABEL_COLORS[variant];
+  // Fading a filled button would leave its label unreadable.
+  const isGreyedOut = disabled && variant !== 'text';
+  const color = isGreyedOut ? 'grey' : LABEL_COLORS[variant];
   const backgroundColor = {
     primary: colors.accent,
     secondary: fills.blue,
@@ -45,7 +47,12 @@ export function Button({
       disabled={disabled || isPending}
       aria-label={label}
       aria-busy={isPending}
-      style={[styles.button, !compact && styles.tall, grow && styles.grow, { backgroundColor }]}
+      style={[
+        styles.button,
+        !compact && styles.tall,
+        grow && styles.grow,
+        isGreyedOut ? { backgroundColor: colors.hairline, opacity: 1 } : { backgroundColor },
+      ]}
     >
       {isPending ? (
         <ActivityIndicator color={colors[color]} aria-hidden />

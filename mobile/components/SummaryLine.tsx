@@ -15,7 +15,13 @@ export function SummaryLine({ label, value, color, variant = 'label' }: SummaryL
   return (
     <View style={styles.line}>
       <AppText color="secondary">{label}</AppText>
-      <AppText variant={variant} color={color} align="end" style={styles.value}>
+      <AppText
+        variant={variant}
+        color={color}
+        align="end"
+        maxFontSizeMultiplier={variant === 'figure' ? 1.5 : undefined}
+        style={styles.value}
+      >
         {value}
       </AppText>
     </View>

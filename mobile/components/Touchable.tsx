@@ -16,9 +16,9 @@ export function Touchable({ onPress, style, ...props }: TouchableProps): ReactNo
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.target,
+        props.disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        props.disabled && styles.disabled,
       ]}
       {...props}
     />

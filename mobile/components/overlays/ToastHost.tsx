@@ -28,7 +28,7 @@ function ToastCard({ tone, title, message, action }: ToastContent): ReactNode {
       style={[
         styles.toast,
         !action && styles.passive,
-        { backgroundColor: isDark ? colors.panel : colors.card },
+        { backgroundColor: isDark ? colors.panel : colors.card, borderColor: colors[tone] },
       ]}
     >
       <View style={[styles.edge, { backgroundColor: colors[tone] }]} />
@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     marginHorizontal: GUTTER,
     paddingEnd: 4,
+    borderWidth: 1,
     borderRadius: RADIUS.card,
     overflow: 'hidden',
     boxShadow: FLOATING_SHADOW,

@@ -1,16 +1,19 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { Tone } from '@/constants/theme';
+import { useAction } from '@/hooks/useAction';
 import { describeError } from '@/services/errorText';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { Icon, type IconName } from '../Icon';
+import { IconDisc, type IconName } from '../Icon';
 import { Column } from '../Layout';
 
 interface EmptyStateProps {
   icon: IconName;
   title: string;
   message: string;
+  tone?: Tone;
 }
 
 /** `children` are the buttons that say what to do next. */
@@ -18,11 +21,12 @@ export function EmptyState({
   icon,
   title,
   message,
+  tone,
   children,
 }: PropsWithChildren<EmptyStateProps>): ReactNode {
   return (
     <Column gap={16} align="center" style={styles.state}>
-      <Icon name={icon} size={64} color="secondary" />
+      <IconDisc name={icon} tone={tone} size={88} />
       <Column gap={4}>
         <AppText variant="title" align="center">
           {title}
@@ -36,11 +40,30 @@ export function EmptyState({
   );
 }
 
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
+export function ErrorState({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry: () => Promise<unknown>;
+}): ReactNode {
   const { t } = useTranslation();
+  const retry = useAction(onRetry);
   return (
-    <EmptyState icon="cloud-offline-outline" title={t('common.loadFailed')} message={describeError(t, error)}>
-      <Button compact variant="secondary" icon="refresh" label={t('common.retry')} onPress={onRetry} />
+    <EmptyState
+      icon="cloud-offline-outline"
+      tone="red"
+      title={t('common.loadFailed')}
+      message={describeError(t, error)}
+    >
+      <Button
+        compact
+        variant="secondary"
+        icon="refresh"
+        label={t('common.retry')}
+        isPending={retry.isPending}
+        onPress={retry.run}
+      />
     </EmptyState>
   );
 }
@@ -48,7 +71,12 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
 export function NoResults(): ReactNode {
   const { t } = useTranslation();
   return (
-    <EmptyState icon="search-outline" title={t('common.noResults')} message={t('common.noResultsHint')} />
+    <EmptyState
+      icon="search-outline"
+      tone="grey"
+      title={t('common.noResults')}
+      message={t('common.noResultsHint')}
+    />
   );
 }
 

@@ -52,7 +52,7 @@ export function useServerQuery<Name extends RouteName>(
     queryFn: () => api.callRoute(name, input),
     enabled,
   });
-  return { data: query.data, error: query.error, refresh: () => query.refetch() };
+  return { data: query.data, error: query.error, refresh: () => query.refetch({ throwOnError: true }) };
 }
 
 export function useServerList<Name extends RouteName>(
@@ -71,7 +71,12 @@ export function useServerList<Name extends RouteName>(
     select: flattenPages<PageItem<Name>>,
     enabled,
   });
-  return { data: query.data, error: query.error, refresh: () => query.refetch(), ...getPaging(query) };
+  return {
+    data: query.data,
+    error: query.error,
+    refresh: () => query.refetch({ throwOnError: true }),
+    ...getPaging(query),
+  };
 }
 
 /** Returns a function that sends a write, then refetches its topics. */
