@@ -20,7 +20,10 @@ const NEXT_STATUSES: Record<WithdrawalStatus, readonly WithdrawalStatus[]> = {
   rejected: [],
 };
 
-type WithdrawalBlocker = Extract<ErrorCode, 'withdrawal_open' | 'iban_required' | 'below_minimum_withdrawal'>;
+export type WithdrawalBlocker = Extract<
+  ErrorCode,
+  'withdrawal_open' | 'iban_required' | 'below_minimum_withdrawal'
+>;
 
 export function hasOpenWithdrawal(summary: FinanceSummary): boolean {
   return isPositive(summary.inWithdrawal);

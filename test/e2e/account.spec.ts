@@ -3,7 +3,7 @@ import { createAppPage } from '../support/appPage';
 import { adjustBalance } from '../support/factories';
 import { readPasswordToken, waitForMail } from '../support/mail';
 import { expect, test } from './fixtures';
-import { fillFields, openScreen, pressButtons } from './steps';
+import { fillFields, getAlert, openScreen, pressButtons } from './steps';
 
 test('the mailed link of a new account sets its password in a second tab', async ({
   app,
@@ -31,6 +31,15 @@ test('the mailed link of a new account sets its password in a second tab', async
   await expect(secondTab.getButton(app.t('warehouses.add'))).toBeVisible();
   const { store } = await server.anonymous.callRoute('signIn', credentials);
   expect(store).toMatchObject({ name: 'مؤسسة الأساس', currency: 'SAR' });
+});
+
+test('an incorrect password shows its error at the field', async ({ app, seller }) => {
+  await app.openPath('/');
+  await fillFields(app, { 'auth.email': seller.credentials.email, 'auth.password': randomUUID() });
+  await pressButtons(app, 'auth.signIn');
+
+  await expect(getAlert(app, app.t('errors.invalid_credentials'))).toBeVisible();
+  await expect(app.getField(app.t('auth.password'))).toHaveAttribute('aria-invalid', 'true');
 });
 
 test('deleting the account names the remaining balance and signs out', async ({ app, server, seller }) => {

@@ -1,7 +1,9 @@
 import { readSheet } from 'read-excel-file/node';
+import { ApiError } from '@midmak/domain/contract/errors';
 import { deliverSale } from '../support/actions';
+import { adjustBalance, VALID_IBAN } from '../support/factories';
 import { expect, test } from './fixtures';
-import { downloadFile, getPrintedDocument, openScreen, pressButtons } from './steps';
+import { downloadFile, fillFields, getAlert, getPrintedDocument, openScreen, pressButtons } from './steps';
 
 test('the statement has the same closing balance on screen, in XLSX and in print', async ({
   app,
@@ -17,4 +19,28 @@ test('the statement has the same closing balance on screen, in XLSX and in print
 
   await pressButtons(app, 'statement.print');
   await expect(getPrintedDocument(app).locator('tr', { hasText: closingLabel })).toContainText('475.00');
+});
+
+test('a first withdrawal leads through the bank form and back to the amount', async ({ app, seller }) => {
+  await adjustBalance(seller, '300.00');
+  await openScreen(app, seller, '/withdrawals');
+  await pressButtons(app, 'withdrawals.request', 'bank.add');
+  await fillFields(app, { 'bank.holder': 'مؤسسة البناء', 'bank.iban': VALID_IBAN });
+  await pressButtons(app, 'common.save', 'withdrawals.all', 'withdrawals.send');
+
+  await expect(app.getAllByTestId('withdrawal-row')).toContainText(app.t('withdrawals.status.requested'));
+  expect(await seller.listAll('listWithdrawals')).toMatchObject([{ amount: '300.00', iban: VALID_IBAN }]);
+});
+
+test('a failed refresh keeps the balance and offers Retry', async ({ app, page, seller }) => {
+  await adjustBalance(seller, '300.00');
+  await openScreen(app, seller, '/finance');
+  await expect(app.getAllByTestId('balance')).toContainText('300.00');
+  await page.route('**/api/finance/summary', (route) =>
+    route.fulfill({ status: 500, json: new ApiError('internal_error') }),
+  );
+  await pressButtons(app, 'common.refresh');
+
+  await expect(getAlert(app, app.t('errors.unexpected'))).toContainText(app.t('common.retry'));
+  await expect(app.getAllByTestId('balance')).toContainText('300.00');
 });

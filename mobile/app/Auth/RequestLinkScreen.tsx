@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { SectionCard } from '@/components/Card';
 import { FormTextField } from '@/components/form/FormFields';
@@ -14,6 +13,7 @@ import { useAppForm } from '@/hooks/form/useAppForm';
 import { isolateLtr } from '@/services/format';
 import { routes } from '@midmak/domain/contract/routes';
 import type { ScreenProps } from '../navigation/routes';
+import { AuthIntro } from './AuthIntro';
 import { EMAIL_INPUT } from './emailInput';
 
 const schema = routes.signUp.input.pick({ email: true });
@@ -42,6 +42,7 @@ export function RequestLinkScreen({ route }: ScreenProps<'SignUp' | 'ForgotPassw
         <ScrollBody>
           <EmptyState
             icon="mail-unread-outline"
+            tone="green"
             title={t('auth.checkMail')}
             message={t(`auth.${route.name}.sent`, { email: isolateLtr(recipient) })}
           >
@@ -53,8 +54,11 @@ export function RequestLinkScreen({ route }: ScreenProps<'SignUp' | 'ForgotPassw
   }
   return (
     <FormScreen title={title} form={form} submitButton={{ label: t('auth.sendLink') }}>
+      <AuthIntro
+        icon={route.name === 'SignUp' ? 'storefront-outline' : 'key-outline'}
+        message={t(`auth.${route.name}.explanation`)}
+      />
       <SectionCard>
-        <AppText color="secondary">{t(`auth.${route.name}.explanation`)}</AppText>
         <FormTextField
           {...EMAIL_INPUT}
           control={form.control}

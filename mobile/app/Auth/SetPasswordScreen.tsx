@@ -15,6 +15,7 @@ import { MIN_PASSWORD_LENGTH } from '@midmak/domain/contract/accounts';
 import { routes } from '@midmak/domain/contract/routes';
 import { ignoreLink, USED_TOKEN_KEY } from '../navigation/linking';
 import { LINK_PREFIX, SET_PASSWORD_PATH, type ScreenProps } from '../navigation/routes';
+import { AuthIntro } from './AuthIntro';
 
 const schema = routes.confirmPasswordReset.input.pick({ token: true, password: true });
 
@@ -39,8 +40,17 @@ export function SetPasswordScreen({ route, navigation }: ScreenProps<'SetPasswor
     <FormScreen
       title={t('auth.choosePassword')}
       form={form}
-      submitButton={{ label: t('auth.saveAndSignIn') }}
+      submitButton={
+        isTokenInvalid && !isSignedIn
+          ? { label: t('auth.requestNewLink'), onPress: () => navigation.replace('SignUp') }
+          : { label: t('auth.saveAndSignIn') }
+      }
     >
+      {isTokenInvalid ? (
+        <Notice tone="red" message={t('errors.token_invalid')} />
+      ) : (
+        <AuthIntro icon="key-outline" message={t('auth.passwordExplanation')} />
+      )}
       <SectionCard>
         <FormPasswordField
           control={form.control}
@@ -50,17 +60,8 @@ export function SetPasswordScreen({ route, navigation }: ScreenProps<'SetPasswor
           autoComplete="new-password"
           onSubmitEditing={form.submit}
         />
-        {isTokenInvalid && <Notice tone="red" message={t('errors.token_invalid')} />}
-        {isTokenInvalid && !isSignedIn && (
-          <Button
-            compact
-            variant="secondary"
-            label={t('auth.requestNewLink')}
-            onPress={() => navigation.replace('SignUp')}
-          />
-        )}
       </SectionCard>
-      {Platform.OS === 'web' && (
+      {Platform.OS === 'web' && !isTokenInvalid && (
         <Button
           compact
           variant="text"

@@ -9,12 +9,14 @@ import { SectionCard } from '@/components/Card';
 import { FormPasswordField, FormTextField } from '@/components/form/FormFields';
 import { Column, Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
-import { GUTTER, SECTION_GAP } from '@/constants/theme';
+import { GUTTER, MAX_HEADER_TEXT_SCALE, SECTION_GAP } from '@/constants/theme';
 import { useLocale } from '@/context/LocaleContext';
 import { useRuntime } from '@/context/RuntimeContext';
 import { useObservable } from '@/context/useObservable';
 import { useAppForm } from '@/hooks/form/useAppForm';
 import { useFocusedInputScroll } from '@/hooks/useKeyboard';
+import { hasErrorCode } from '@/services/api/errors';
+import { createFieldError } from '@midmak/domain/contract/errors';
 import { routes } from '@midmak/domain/contract/routes';
 import type { ScreenProps } from '../navigation/routes';
 import { EMAIL_INPUT } from './emailInput';
@@ -32,7 +34,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
     draftKey: 'signIn',
     schema,
     defaultValues: { email: '', password: '' },
-    onSubmit: (credentials) => auth.signIn('signIn', credentials),
+    onSubmit: (credentials) =>
+      auth.signIn('signIn', credentials).catch((error: unknown) => {
+        throw hasErrorCode(error, 'invalid_credentials')
+          ? createFieldError('password', 'invalid_credentials')
+          : error;
+      }),
   });
   const openWithEmail = (screen: 'SignUp' | 'ForgotPassword'): void =>
     navigation.navigate(screen, { email: form.getValues('email') || undefined });
@@ -92,7 +99,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
           </SectionCard>
         </Column>
         <Row wrap gap={0} justify="center">
-          <AppText color="secondary">{t('auth.noAccount')}</AppText>
+          <AppText color="secondary" maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}>
+            {t('auth.noAccount')}
+          </AppText>
           <Button
             compact
             variant="text"

@@ -1,10 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
 import { SectionHeading } from '@/components/Card';
 import { Chip, ChipRow } from '@/components/ChipRow';
 import { Column } from '@/components/Layout';
-import { OfflineReason } from '@/components/screen/OfflineReason';
 import { PagedList } from '@/components/screen/PagedList';
 import { RefreshButton } from '@/components/screen/Refresh';
 import { Screen } from '@/components/screen/Screen';
@@ -12,20 +10,21 @@ import { Shortcuts } from '@/components/Shortcuts';
 import { EmptyState } from '@/components/states/EmptyState';
 import { Placeholder } from '@/components/states/Placeholder';
 import { SECTION_GAP } from '@/constants/theme';
-import { useIsOnline } from '@/context/RuntimeContext';
 import { useFinanceSummary, useLedger } from '@/hooks/queries/finance';
 import { LEDGER_TYPES, type LedgerType } from '@midmak/domain/contract/finance';
 import type { TabProps } from '../navigation/routes';
 import { LedgerRow } from './components/LedgerRow';
+import { RequestWithdrawalButton } from './components/RequestWithdrawalButton';
 import { SummaryCards } from './components/SummaryCards';
 
 export function FinanceScreen({ navigation: { navigate } }: TabProps<'Finance'>): ReactNode {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const [type, setType] = useState<LedgerType>();
   const summary = useFinanceSummary();
   const ledger = useLedger(type);
   const refreshAll = (): Promise<unknown> => Promise.all([summary.refresh(), ledger.refresh()]);
+  // The list's error state then stands for both requests.
+  const hasNothingLoaded = Boolean(summary.error) && !summary.data && !ledger.data;
 
   const header = (
     <Column gap={SECTION_GAP}>
@@ -35,13 +34,7 @@ export function FinanceScreen({ navigation: { navigate } }: TabProps<'Finance'>)
         ) : (
           <Placeholder resource={summary} rowCount={3} />
         )}
-        <Button
-          icon="cash-outline"
-          label={t('withdrawals.request')}
-          disabled={!isOnline}
-          onPress={() => navigate('RequestWithdrawal')}
-        />
-        <OfflineReason />
+        <RequestWithdrawalButton />
       </Column>
       <Shortcuts
         shortcuts={[
@@ -77,7 +70,7 @@ export function FinanceScreen({ navigation: { navigate } }: TabProps<'Finance'>)
     >
       <PagedList
         resource={{ ...ledger, refresh: refreshAll }}
-        header={header}
+        header={!hasNothingLoaded && header}
         renderItem={(entry) => <LedgerRow entry={entry} />}
         empty={
           <EmptyState

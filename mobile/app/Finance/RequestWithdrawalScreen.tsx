@@ -10,7 +10,8 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { MenuRow } from '@/components/MenuRow';
 import { Notice } from '@/components/Notice';
 import { OfflineReason } from '@/components/screen/OfflineReason';
-import { PlaceholderScreen } from '@/components/screen/Screen';
+import { PlaceholderScreen, Screen } from '@/components/screen/Screen';
+import { ScrollBody } from '@/components/screen/ScrollBody';
 import { useIsOnline } from '@/context/RuntimeContext';
 import { useStore } from '@/context/SessionContext';
 import { typedAmount } from '@/hooks/form/typedFields';
@@ -23,21 +24,66 @@ import { isolateLtr } from '@/services/format';
 import { signedAmountField } from '@midmak/domain/contract/fields';
 import type { FinanceSummary } from '@midmak/domain/contract/finance';
 import type { BankAccount } from '@midmak/domain/contract/withdrawals';
-import { groupIban } from '@midmak/domain/rules/iban';
+import { findBankId, groupIban } from '@midmak/domain/rules/iban';
 import {
   findWithdrawalBlocker,
   MINIMUM_WITHDRAWAL,
   planWithdrawalRequest,
+  type WithdrawalBlocker,
 } from '@midmak/domain/rules/withdrawals';
 
 const schema = z.object({ amount: typedAmount.pipe(signedAmountField) });
+
+/** The screen on which each blocker is resolved or followed. */
+const REMEDIES = {
+  withdrawal_open: { screen: 'Withdrawals', labelKey: 'withdrawals.track' },
+  iban_required: { screen: 'BankAccount', labelKey: 'bank.add' },
+  below_minimum_withdrawal: { screen: 'UpcomingReleases', labelKey: 'withdrawals.seeUpcoming' },
+} as const;
+
+function WithdrawableCard({ withdrawable }: FinanceSummary): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <AmountCard isMain icon="cash" tone="green" label={t('finance.withdrawable')} amount={withdrawable} />
+  );
+}
+
+function BlockedWithdrawal({
+  summary,
+  blocker,
+}: {
+  summary: FinanceSummary;
+  blocker: WithdrawalBlocker;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const { navigate } = useNavigation();
+  const { screen, labelKey } = REMEDIES[blocker];
+  return (
+    <Screen
+      title={t('withdrawals.request')}
+      footer={<Button label={t(labelKey)} onPress={() => navigate(screen)} />}
+    >
+      <ScrollBody gap={12}>
+        <WithdrawableCard {...summary} />
+        <Notice
+          tone="amber"
+          message={t(`withdrawals.blocker.${blocker}`, {
+            minimum: formatMoney(MINIMUM_WITHDRAWAL),
+            amount: formatMoney(summary.inWithdrawal),
+          })}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}
 
 function WithdrawalForm({
   summary,
   bankAccount,
 }: {
   summary: FinanceSummary;
-  bankAccount: BankAccount | null;
+  bankAccount: BankAccount;
 }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
@@ -45,7 +91,8 @@ function WithdrawalForm({
   const { currency } = useStore();
   const isOnline = useIsOnline();
   const requestWithdrawal = useRequestWithdrawal();
-  const blocker = findWithdrawalBlocker(summary, bankAccount);
+  const bankId = findBankId(bankAccount.iban);
+  const groupedIban = isolateLtr(groupIban(bankAccount.iban));
   const minimum = formatMoney(MINIMUM_WITHDRAWAL);
   const form = useAppForm({
     draftKey: 'withdrawal',
@@ -54,7 +101,7 @@ function WithdrawalForm({
     onSubmit(values) {
       const { amount, iban } = planWithdrawalRequest(summary, bankAccount, {
         ...values,
-        iban: bankAccount?.iban ?? '',
+        iban: bankAccount.iban,
       });
       return requestWithdrawal({ amount, iban });
     },
@@ -66,47 +113,31 @@ function WithdrawalForm({
       title={t('withdrawals.request')}
       form={form}
       footer={<OfflineReason />}
-      submitButton={{ label: t('withdrawals.send'), disabled: !isOnline || blocker !== null }}
+      submitButton={{ label: t('withdrawals.send'), disabled: !isOnline }}
     >
-      <AmountCard
-        isMain
-        icon="cash"
-        tone="green"
-        label={t('finance.withdrawable')}
-        amount={summary.withdrawable}
-      />
-      {blocker ? (
-        <Notice
-          tone="amber"
-          message={t(`withdrawals.blocker.${blocker}`, {
-            minimum,
-            amount: formatMoney(summary.inWithdrawal),
-          })}
+      <WithdrawableCard {...summary} />
+      <SectionCard gap={12}>
+        <FormNumberField
+          kind="amount"
+          control={form.control}
+          name="amount"
+          icon="cash-outline"
+          label={t('withdrawals.amount')}
+          suffix={t(`currency.${currency}`)}
+          hint={t('withdrawals.minimumHint', { minimum })}
         />
-      ) : (
-        <SectionCard gap={12}>
-          <FormNumberField
-            kind="amount"
-            control={form.control}
-            name="amount"
-            icon="cash-outline"
-            label={t('withdrawals.amount')}
-            suffix={t(`currency.${currency}`)}
-            hint={t('withdrawals.minimumHint', { minimum })}
-          />
-          <Button
-            compact
-            variant="secondary"
-            label={t('withdrawals.all')}
-            onPress={() => form.setValue('amount', summary.withdrawable, { shouldValidate: true })}
-          />
-        </SectionCard>
-      )}
+        <Button
+          compact
+          variant="secondary"
+          label={t('withdrawals.all')}
+          onPress={() => form.setValue('amount', summary.withdrawable, { shouldValidate: true })}
+        />
+      </SectionCard>
       <Section icon="card" title={t('withdrawals.destination')} gap={0}>
         <MenuRow
-          icon={bankAccount ? 'business-outline' : 'add'}
-          title={bankAccount?.holder ?? t('bank.add')}
-          detail={bankAccount ? isolateLtr(groupIban(bankAccount.iban)) : undefined}
+          icon="business-outline"
+          title={bankAccount.holder}
+          detail={bankId ? `${t(`bank.names.${bankId}`)}\n${groupedIban}` : groupedIban}
           onPress={() => navigate('BankAccount')}
         />
       </Section>
@@ -121,5 +152,7 @@ export function RequestWithdrawalScreen(): ReactNode {
   if (!summary.data) return <PlaceholderScreen title={t('withdrawals.request')} resource={summary} />;
   if (bankAccount.data === undefined)
     return <PlaceholderScreen title={t('withdrawals.request')} resource={bankAccount} />;
-  return <WithdrawalForm summary={summary.data} bankAccount={bankAccount.data} />;
+  const blocker = findWithdrawalBlocker(summary.data, bankAccount.data);
+  if (blocker) return <BlockedWithdrawal summary={summary.data} blocker={blocker} />;
+  return bankAccount.data && <WithdrawalForm summary={summary.data} bankAccount={bankAccount.data} />;
 }

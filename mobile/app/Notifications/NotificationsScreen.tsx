@@ -16,7 +16,7 @@ import { useAction } from '@/hooks/useAction';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Notification } from '@midmak/domain/contract/notifications';
 import type { ScreenProps } from '../navigation/routes';
-import { KIND_ICONS, useNotificationText } from './useNotificationText';
+import { getNotificationTone, KIND_ICONS, useNotificationText } from './useNotificationText';
 import { useOpenNotification } from './useOpenNotification';
 
 function NotificationRow({
@@ -29,12 +29,12 @@ function NotificationRow({
   const { t } = useTranslation();
   const { formatRecentTime } = useFormatter();
   const { title, message } = useNotificationText()(notification.content);
-  const { icon, tone } = KIND_ICONS[notification.content.kind];
+  const { icon } = KIND_ICONS[notification.content.kind];
 
   return (
     <Card onPress={onPress}>
       <Row gap={12}>
-        <IconDisc name={icon} tone={tone} />
+        <IconDisc name={icon} tone={getNotificationTone(notification.content)} />
         <Column grow>
           <AppText variant={notification.isRead ? 'body' : 'label'}>{title}</AppText>
           <AppText color="secondary" numberOfLines={2}>
@@ -64,7 +64,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
       title={t('notifications.title')}
       actions={
         <IconButton
-          icon="options-outline"
+          icon="settings-outline"
           label={t('notifications.settings')}
           onPress={() => navigation.navigate('NotificationSettings')}
         />

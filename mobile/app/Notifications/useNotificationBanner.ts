@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/services/feedback';
 import type { Notification } from '@midmak/domain/contract/notifications';
-import { KIND_ICONS, useNotificationText } from './useNotificationText';
+import { getNotificationTone, useNotificationText } from './useNotificationText';
 import { useOpenNotification } from './useOpenNotification';
 
 /** Returns a function that shows a notification once, although it may come both by socket and by push. */
@@ -26,7 +26,7 @@ export function useNotificationBanner(): (notification: Notification) => void {
     if (isThreadOpen(notification.content.recordId)) return openNotification(notification);
     showToast({
       ...getText(notification.content),
-      tone: KIND_ICONS[notification.content.kind].tone,
+      tone: getNotificationTone(notification.content),
       action: { label: t('notifications.view'), onPress: () => openNotification(notification) },
     });
   };

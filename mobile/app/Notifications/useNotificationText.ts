@@ -9,10 +9,14 @@ export const KIND_ICONS: Record<NotificationKind, { icon: IconName; tone: Tone }
   new_order: { icon: 'receipt-outline', tone: 'blue' },
   order_cancelled: { icon: 'close-circle-outline', tone: 'grey' },
   low_stock: { icon: 'trending-down-outline', tone: 'amber' },
-  review: { icon: 'star-outline', tone: 'cyan' },
+  review: { icon: 'star-outline', tone: 'amber' },
   ticket_reply: { icon: 'headset-outline', tone: 'violet' },
   withdrawal_result: { icon: 'cash-outline', tone: 'green' },
 };
+
+export function getNotificationTone(content: NotificationContent): Tone {
+  return content.kind === 'withdrawal_result' && !content.isPaid ? 'red' : KIND_ICONS[content.kind].tone;
+}
 
 /** Returns a function that words a notification in the app's language. */
 export function useNotificationText(): (content: NotificationContent) => { title: string; message: string } {

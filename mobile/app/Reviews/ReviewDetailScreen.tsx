@@ -41,7 +41,7 @@ function ReplyForm({ review }: { review: Review }): ReactNode {
       form={form}
       submitButton={{ label: t(review.reply ? 'reviews.updateReply' : 'reviews.postReply') }}
     >
-      <ReviewCard review={review} />
+      <ReviewCard review={{ ...review, reply: null }} />
       <SectionCard>
         <FormTextField
           multiline

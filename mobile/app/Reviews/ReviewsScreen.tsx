@@ -39,7 +39,11 @@ export function ReviewsScreen({ route, navigation }: ScreenProps<'Reviews'>): Re
         header={summary.data && summary.data.ratingCount > 0 && <RatingCard {...summary.data} />}
         renderItem={(review) => <ReviewCard review={review} onPress={() => openReview(review)} />}
         empty={
-          <EmptyState icon="star-outline" title={t('reviews.none')} message={t('reviews.emptyMessage')} />
+          <EmptyState
+            icon="star-outline"
+            title={t('reviews.emptyTitle')}
+            message={t('reviews.emptyMessage')}
+          />
         }
       />
     </Screen>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Fab } from '@/components/screen/Fab';
 import { PagedList } from '@/components/screen/PagedList';
 import { Screen } from '@/components/screen/Screen';
 import { EmptyState } from '@/components/states/EmptyState';
@@ -15,9 +15,13 @@ export function TicketsScreen({ navigation }: ScreenProps<'Tickets'>): ReactNode
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
   return (
-    <Screen title={t('support.title')}>
+    <Screen
+      title={t('support.title')}
+      footer={
+        <Button icon="add" label={t('support.newTicket')} onPress={() => navigation.navigate('NewTicket')} />
+      }
+    >
       <PagedList
-        hasFab
         resource={useTickets()}
         renderItem={(ticket) => (
           <Card gap={4} onPress={() => navigation.navigate('TicketThread', { ticketId: ticket.id })}>
@@ -38,7 +42,6 @@ export function TicketsScreen({ navigation }: ScreenProps<'Tickets'>): ReactNode
           />
         }
       />
-      <Fab label={t('support.newTicket')} onPress={() => navigation.navigate('NewTicket')} />
     </Screen>
   );
 }

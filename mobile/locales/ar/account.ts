@@ -9,13 +9,13 @@ export const account = {
     signIn: 'تسجيل الدخول',
     forgotPassword: 'نسيت كلمة المرور؟',
     noAccount: 'ليس لديك حساب؟',
-    sessionExpired: 'يلزم تسجيل الدخول من جديد. تعديلاتك ومسوداتك محفوظة.',
+    sessionExpired: 'انتهت الجلسة، فسجّل الدخول من جديد. تعديلاتك ومسوداتك محفوظة.',
     sendLink: 'إرسال الرابط',
     checkMail: 'تحقق من بريدك',
     noMail: 'لم تصلني الرسالة',
     SignUp: {
       title: 'إنشاء حساب',
-      explanation: 'سنرسل إلى بريدك رابطاً لاختيار كلمة المرور.',
+      explanation: 'سنرسل إلى بريدك رابطاً تختار منه كلمة المرور، ثم تجهّز متجرك.',
       sent: 'أرسلنا إلى {{email}} رابطاً لاختيار كلمة المرور.',
     },
     ForgotPassword: {
@@ -24,6 +24,7 @@ export const account = {
       sent: 'إذا كان البريد {{email}} مسجّلاً لدينا فسيصله الرابط خلال لحظات.',
     },
     choosePassword: 'اختيار كلمة المرور',
+    passwordExplanation: 'اختر كلمة المرور التي ستدخل بها إلى حسابك.',
     saveAndSignIn: 'حفظ ودخول',
     requestNewLink: 'طلب رابط جديد',
     openInApp: 'المتابعة في تطبيق الجوال',

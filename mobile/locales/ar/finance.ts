@@ -17,6 +17,7 @@ export const finance = {
     emptyMessage: 'يُسجَّل مبلغ الطلب عند تسليمه.',
     upcoming: 'يُتاح قريباً',
     upcomingTotal: 'يُتاح للسحب خلال {{days}} أيام',
+    noUpcoming: 'لا توجد مبالغ محجوزة',
     holdExplanation: 'يصبح مبلغ الطلب قابلاً للسحب بعد {{days}} أيام من تسليمه.',
   },
   withdrawals: {
@@ -28,6 +29,8 @@ export const finance = {
     destination: 'التحويل إلى',
     send: 'إرسال الطلب',
     sent: 'تم إرسال طلب السحب',
+    track: 'متابعة طلب السحب',
+    seeUpcoming: 'عرض ما يُتاح قريباً',
     rejectionReason: 'سبب الرفض: {{reason}}',
     status: { requested: 'قيد المراجعة', processing: 'قيد التحويل', paid: 'تم التحويل', rejected: 'مرفوض' },
     blocker: {

@@ -15,7 +15,7 @@ export const account = {
     noMail: 'I didn’t get it',
     SignUp: {
       title: 'Create account',
-      explanation: 'We’ll email you a link to choose your password.',
+      explanation: 'We’ll email you a link to choose your password. Then you can set up your store.',
       sent: 'We sent a link to {{email}}. Open it to choose your password.',
     },
     ForgotPassword: {
@@ -24,6 +24,7 @@ export const account = {
       sent: 'If {{email}} has an account, a link is on its way.',
     },
     choosePassword: 'Choose a password',
+    passwordExplanation: 'You’ll use this password to sign in from now on.',
     saveAndSignIn: 'Save and sign in',
     requestNewLink: 'Get a new link',
     openInApp: 'Continue in the phone app',

@@ -23,6 +23,7 @@ export const finance = {
     emptyMessage: 'An order’s money is recorded when you deliver it.',
     upcoming: 'Coming up',
     upcomingTotal: 'Withdrawable within {{days}} days',
+    noUpcoming: 'Nothing is on hold',
     holdExplanation: 'An order’s money becomes withdrawable {{days}} days after delivery.',
   },
   withdrawals: {
@@ -34,6 +35,8 @@ export const finance = {
     destination: 'Pay to',
     send: 'Send request',
     sent: 'Withdrawal requested',
+    track: 'Track your request',
+    seeUpcoming: 'See what’s coming up',
     rejectionReason: 'Reason: {{reason}}',
     status: { requested: 'Requested', processing: 'Processing', paid: 'Paid', rejected: 'Rejected' },
     blocker: {
@@ -53,7 +56,7 @@ export const finance = {
     iban: 'IBAN',
     ibanHint: 'Starts with the country’s code, such as SA.',
     replacementHint:
-      'Changing the IBAN needs your password, and we email you about it. A request in progress is still paid to the old account.',
+      'Enter your password to change the IBAN. We’ll confirm by email. A request in progress still goes to the old account.',
     names: {
       alinma: 'Alinma Bank',
       snb: 'Saudi National Bank',

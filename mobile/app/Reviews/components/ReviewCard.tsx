@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Card, Panel } from '@/components/Card';
-import { IconDisc } from '@/components/Icon';
+import { Icon, IconDisc } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Review } from '@midmak/domain/contract/reviews';
@@ -32,7 +32,7 @@ export function ReviewCard({ review, onPress }: { review: Review; onPress?: () =
         </Column>
         {!review.readBySeller && <Badge tone="amber" label={t('reviews.unread')} />}
       </Row>
-      <AppText variant="captionStrong" color="accent" direction="auto" numberOfLines={lineLimit}>
+      <AppText variant="captionStrong" color="secondary" direction="auto" numberOfLines={onPress && 1}>
         {getProductName({ nameAr: review.productNameAr, nameEn: review.productNameEn })}
       </AppText>
       {review.text ? (
@@ -50,6 +50,14 @@ export function ReviewCard({ review, onPress }: { review: Review; onPress?: () =
           </AppText>
         </Panel>
       ) : null}
+      {onPress && !review.reply && (
+        <Row gap={4} justify="flex-end">
+          <Icon name="arrow-undo-outline" size={16} />
+          <AppText variant="label" color="accent">
+            {t('reviews.addReply')}
+          </AppText>
+        </Row>
+      )}
     </Card>
   );
 }
