@@ -31,19 +31,16 @@ export async function seedCatalogue(seller: SeedClient): Promise<SeededCatalogue
     warehouseIds.set(key, (await seller.callRoute('createWarehouse', { ...fields, active: true })).id);
   }
 
-  const productInputs = await Promise.all(
-    DEMO_PRODUCTS.map(async (product) => {
-      const { openingStock, lotSize, drawPicture: _drawPicture, ...fields } = product;
-      const stockLines = Object.entries(openingStock).map(([key, quantity]) => ({
-        warehouseId: getWarehouseId(key),
-        quantity,
-        lowStockThreshold: lotSize && lotSize * 5,
-      }));
-      return { ...fields, stockLines, photoIds: await uploadPhotos(seller, product) };
-    }),
-  );
+  // Uploads are sequential: on a slow machine, concurrent ones time out in the store's write queue.
   const products = new Map<string, Product>();
-  for (const input of productInputs.toReversed()) {
+  for (const product of DEMO_PRODUCTS.toReversed()) {
+    const { openingStock, lotSize, drawPicture: _drawPicture, ...fields } = product;
+    const stockLines = Object.entries(openingStock).map(([key, quantity]) => ({
+      warehouseId: getWarehouseId(key),
+      quantity,
+      lowStockThreshold: lotSize && lotSize * 5,
+    }));
+    const input = { ...fields, stockLines, photoIds: await uploadPhotos(seller, product) };
     products.set(input.sku, await seller.callRoute('createProduct', { status: 'published', ...input }));
   }
   return { getWarehouseId, getProduct: (sku) => requireRecord(products.get(sku)) };
