@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Tone } from '@/constants/theme';
+import { MAX_FIGURE_TEXT_SCALE, type Tone } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import { isNegative } from '@midmak/domain/rules/money';
 import { AppText } from './AppText';
@@ -39,13 +39,13 @@ export function AmountCard({
       <Row gap={12}>
         <IconDisc name={icon} tone={tone} size={44} />
         <Column grow>
-          <AppText variant="caption" color="secondary" maxFontSizeMultiplier={1.75}>
+          <AppText variant="caption" color="secondary" maxFontSizeMultiplier={MAX_FIGURE_TEXT_SCALE}>
             {label}
           </AppText>
           <AppText
             variant={isMain && !isLong ? 'display' : 'figure'}
             color={isNegative(amount) ? 'red' : positiveColor}
-            maxFontSizeMultiplier={isMain || isLong ? 1.2 : 1.5}
+            maxFontSizeMultiplier={isMain || isLong ? 1.2 : MAX_FIGURE_TEXT_SCALE}
           >
             {formatMoney(amount)}
           </AppText>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { MAX_HEADER_TEXT_SCALE, RADIUS } from '@/constants/theme';
+import { MAX_FIGURE_TEXT_SCALE, MAX_HEADER_TEXT_SCALE, RADIUS } from '@/constants/theme';
 import { useAppearance } from '@/context/AppearanceContext';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -63,7 +63,7 @@ export function Button({
         variant={compact ? 'label' : 'subtitle'}
         color={color}
         align="center"
-        maxFontSizeMultiplier={variant === 'text' ? MAX_HEADER_TEXT_SCALE : undefined}
+        maxFontSizeMultiplier={variant === 'text' ? MAX_HEADER_TEXT_SCALE : MAX_FIGURE_TEXT_SCALE}
       >
         {label}
       </AppText>

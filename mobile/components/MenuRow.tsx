@@ -13,14 +13,25 @@ interface MenuRowProps extends Omit<TouchableProps, 'children'> {
   icon?: IconName;
   tone?: Tone;
   count?: number;
+  /** Replaces the icon. */
+  leading?: ReactNode;
   /** Replaces the chevron. */
   trailing?: ReactNode;
 }
 
-export function MenuRow({ title, detail, icon, tone, count, trailing, ...props }: MenuRowProps): ReactNode {
+export function MenuRow({
+  title,
+  detail,
+  icon,
+  tone,
+  count,
+  leading,
+  trailing,
+  ...props
+}: MenuRowProps): ReactNode {
   return (
     <Touchable style={styles.row} {...props}>
-      {icon && <IconDisc name={icon} tone={tone} />}
+      {icon ? <IconDisc name={icon} tone={tone} /> : leading}
       <Column grow>
         <AppText variant="label" color={tone === 'red' ? tone : 'text'} direction="auto">
           {title}

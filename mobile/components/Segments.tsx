@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '@/constants/theme';
+import { MAX_FIGURE_TEXT_SCALE, RADIUS } from '@/constants/theme';
 import { useAppearance } from '@/context/AppearanceContext';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -36,7 +36,12 @@ export function Segments<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && { backgroundColor: colors.accent }]}
           >
-            <AppText variant="label" align="center" color={isSelected ? 'onAccent' : 'text'}>
+            <AppText
+              variant="label"
+              align="center"
+              maxFontSizeMultiplier={MAX_FIGURE_TEXT_SCALE}
+              color={isSelected ? 'onAccent' : 'text'}
+            >
               {option.label}
             </AppText>
           </Touchable>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ForegroundColor } from '@/constants/theme';
+import { MAX_FIGURE_TEXT_SCALE, type ForegroundColor } from '@/constants/theme';
 import { AppText, type TextVariant } from './AppText';
 
 interface SummaryLineProps {
@@ -19,7 +19,7 @@ export function SummaryLine({ label, value, color, variant = 'label' }: SummaryL
         variant={variant}
         color={color}
         align="end"
-        maxFontSizeMultiplier={variant === 'figure' ? 1.5 : undefined}
+        maxFontSizeMultiplier={variant === 'figure' ? MAX_FIGURE_TEXT_SCALE : undefined}
         style={styles.value}
       >
         {value}

@@ -56,6 +56,8 @@ function BankAccountForm({ savedAccount }: { savedAccount: BankAccount | null })
         />
         <FormTextField
           isCode
+          multiline
+          submitBehavior="blurAndSubmit"
           control={control}
           name="iban"
           label={t('bank.iban')}

@@ -23,6 +23,7 @@ import {
   type SoldProduct,
 } from '@midmak/domain/contract/sales';
 import { getPercentChange } from '@midmak/domain/rules/sales';
+import { BestSellerRow } from './components/BestSellerRow';
 
 const URGENT_DAYS_OF_STOCK = 7;
 
@@ -58,12 +59,8 @@ function Comparison({ current, previous }: SalesReport): ReactNode {
 
 function Details({ daily, bestSellers, runningOut }: SalesReport): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney, formatQuantity, formatCalendarDate, getProductName } = useFormatter();
+  const { formatQuantity, formatCalendarDate, getProductName } = useFormatter();
   const { navigate } = useNavigation();
-  const getRowProps = (product: SoldProduct): { title: string; onPress: () => void } => ({
-    title: getProductName(product),
-    onPress: () => navigate('ProductStock', { productId: product.productId }),
-  });
 
   function describeStock({ availableQuantity, daysOfStock, unit }: SoldProduct): string {
     if (availableQuantity === 0) return t('products.status.out_of_stock');
@@ -85,13 +82,7 @@ function Details({ daily, bestSellers, runningOut }: SalesReport): ReactNode {
       </Section>
       <Section icon="trophy" title={t('sales.bestSellers')} gap={0}>
         {bestSellers.map((product) => (
-          <MenuRow
-            key={product.productId}
-            {...getRowProps(product)}
-            icon="trending-up"
-            tone="green"
-            detail={`${formatMoney(product.amount)} · ${formatQuantity(product.soldQuantity, product.unit)}`}
-          />
+          <BestSellerRow key={product.productId} product={product} />
         ))}
       </Section>
       {runningOut.length > 0 && (
@@ -99,10 +90,11 @@ function Details({ daily, bestSellers, runningOut }: SalesReport): ReactNode {
           {runningOut.map((product) => (
             <MenuRow
               key={product.productId}
-              {...getRowProps(product)}
+              title={getProductName(product)}
               icon="layers-outline"
               tone={product.daysOfStock <= URGENT_DAYS_OF_STOCK ? 'amber' : 'blue'}
               detail={describeStock(product)}
+              onPress={() => navigate('ProductStock', { productId: product.productId })}
             />
           ))}
         </Section>

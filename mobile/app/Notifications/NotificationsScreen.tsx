@@ -35,7 +35,7 @@ function NotificationRow({
     <Card onPress={onPress}>
       <Row gap={12}>
         <IconDisc name={icon} tone={getNotificationTone(notification.content)} />
-        <Column grow>
+        <Column grow gap={2}>
           <AppText variant={notification.isRead ? 'body' : 'label'}>{title}</AppText>
           <AppText color="secondary" numberOfLines={2}>
             {message}
@@ -44,7 +44,7 @@ function NotificationRow({
             <AppText variant="caption" color="secondary">
               {formatRecentTime(notification.createdAt)}
             </AppText>
-            {!notification.isRead && <Badge tone="amber" label={t('reviews.unread')} />}
+            {!notification.isRead && <Badge tone="amber" label={t('notifications.unread')} />}
           </Row>
         </Column>
       </Row>

@@ -48,19 +48,8 @@ export function TicketThreadScreen({ route, navigation }: ScreenProps<'TicketThr
   return (
     <Screen
       title={t('support.ticket')}
+      subtitle={t(`support.status.${ticket.status}`)}
       actions={<RefreshButton onRefresh={resource.refresh} />}
-      toolbar={
-        <Card
-          gap={4}
-          testID="ticket-summary"
-          onPress={orderId ? () => navigation.navigate('OrderDetail', { orderId }) : undefined}
-        >
-          <TicketBadges ticket={ticket} />
-          <AppText variant="subtitle" direction="auto" numberOfLines={2}>
-            {ticket.subject}
-          </AppText>
-        </Card>
-      }
       footer={ticket.status === 'closed' ? closedFooter : <Composer ticket={ticket} />}
     >
       <ScrollView
@@ -71,6 +60,21 @@ export function TicketThreadScreen({ route, navigation }: ScreenProps<'TicketThr
         onContentSizeChange={showLatestMessage}
         onLayout={showLatestMessage}
       >
+        <Card testID="ticket-summary">
+          <TicketBadges ticket={ticket} />
+          <AppText variant="subtitle" direction="auto">
+            {ticket.subject}
+          </AppText>
+          {orderId && (
+            <Button
+              compact
+              variant="secondary"
+              icon="receipt-outline"
+              label={t('support.viewOrder')}
+              onPress={() => navigation.navigate('OrderDetail', { orderId })}
+            />
+          )}
+        </Card>
         {ticket.messages.map((message) => (
           <MessageBubble key={message.id} message={message} />
         ))}

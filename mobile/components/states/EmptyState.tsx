@@ -80,4 +80,4 @@ export function NoResults(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ state: { paddingHorizontal: 24, paddingVertical: 40 } });
+const styles = StyleSheet.create({ state: { paddingHorizontal: 24, paddingVertical: 28 } });

@@ -19,7 +19,12 @@ export function Placeholder({ resource, ...skeleton }: PlaceholderProps): ReactN
     hasErrorCode(resource.error, 'not_found') || hasErrorCode(resource.error, 'validation_failed');
   if (resource.data === null || isMissing) {
     return (
-      <EmptyState icon="file-tray-outline" title={t('common.notFound')} message={t('errors.not_found')} />
+      <EmptyState
+        icon="file-tray-outline"
+        tone="grey"
+        title={t('common.notFound')}
+        message={t('errors.not_found')}
+      />
     );
   }
   return resource.error ? (

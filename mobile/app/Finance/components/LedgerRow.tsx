@@ -24,7 +24,7 @@ export const LedgerRow = memo(function LedgerRow({ entry }: { entry: LedgerEntry
   const { formatSignedMoney, formatDate, formatDateTime } = useFormatter();
   const { navigate } = useNavigation();
   const { orderId, withdrawalId } = entry;
-  const isHeld = entry.availableAt > entry.createdAt;
+  const isHeld = isPositive(entry.amount) && entry.availableAt > entry.createdAt;
   const isReleased = new Date(entry.availableAt) <= new Date();
   const openRecord = (): void => (orderId ? navigate('OrderDetail', { orderId }) : navigate('Withdrawals'));
 

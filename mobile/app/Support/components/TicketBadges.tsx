@@ -11,7 +11,7 @@ export function TicketBadges({ ticket }: { ticket: Ticket }): ReactNode {
   const { t } = useTranslation();
   return (
     <Row wrap justify="space-between">
-      <AppText variant="captionStrong" color="accent">
+      <AppText variant="captionStrong" color="secondary">
         {t(`support.category.${ticket.category}`)}
         {ticket.orderNumber && ` · ${formatOrderNumber(ticket.orderNumber)}`}
       </AppText>
