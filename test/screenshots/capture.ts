@@ -44,10 +44,13 @@ export async function captureScenes(app, language, groupName, scenes) {
     if (!new RegExp(process.env.SCENES ?? '').test(sceneName)) continue;
     await app.openPath(path);
     await app.page.getByRole('main').waitFor();
-    // A list's spinner has the same label, and stays for as long as there are more pages.
-    const skeletons = app.page
-      .getByLabel(app.t('common.loading'))
-      .filter({ hasNot: app.page.locator('svg'), visible: true });
+    // On a busy machine, the previous page may still have held the database.
+    const takeOverButton = app.page.getByRole('button', { name: app.t('startup.open_elsewhere.action') });
+    if (name !== 'second-tab' && (await takeOverButton.isVisible())) {
+      await takeOverButton.click();
+      await takeOverButton.waitFor({ state: 'hidden' });
+    }
+    const skeletons = app.getAllByTestId('skeleton');
     if (groupName !== 'loading') await skeletons.first().waitFor({ state: 'hidden' });
     for (const step of steps) await (typeof step === 'string' ? app.getButton(step).click() : step());
     // Lets the data, the photos and the entrance settle.

@@ -18,7 +18,7 @@ export function Skeleton({
   const { t } = useTranslation();
   const fill = { backgroundColor: useAppearance().colors.panel };
   return (
-    <Column gap={8} accessible role="progressbar" aria-label={t('common.loading')}>
+    <Column gap={8} accessible role="progressbar" aria-label={t('common.loading')} testID="skeleton">
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index}>
           <Row gap={12}>
