@@ -65,10 +65,10 @@ export function TabNavigator(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Unlike `display: 'none'`, this keeps the layout, so a list need not measure its rows again.
+  // Unlike `display` and `visibility`, these keep the layout and computed styles for the tab's return.
   hidden: {
     opacity: 0,
     pointerEvents: 'none',
-    ...Platform.select({ web: { visibility: 'hidden' } as object }),
+    ...Platform.select({ web: { contentVisibility: 'hidden' } as object }),
   },
 });
