@@ -3,7 +3,6 @@ import { requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { useSession } from '@/context/SessionContext';
 import { useAction } from '@/hooks/useAction';
 import { compressImage, pickDocument, pickImages, type PickedImage } from '@/services/device/media';
@@ -14,6 +13,7 @@ import type { Attachment } from '@midmak/domain/contract/tickets';
 import { Column } from '../Layout';
 import { MenuRow } from '../MenuRow';
 import { Sheet } from '../overlays/Sheet';
+import { Spinner } from '../states/Spinner';
 import { CameraSheet } from './CameraSheet';
 import { PermissionHint, type MediaPermission } from './PermissionHint';
 
@@ -106,7 +106,7 @@ export function FileSourceSheet({
           />
         )}
       </Column>
-      {isPending && <ActivityIndicator aria-label={t('common.loading')} />}
+      {isPending && <Spinner />}
       {deniedPermission && <PermissionHint permission={deniedPermission} />}
     </Sheet>
   );

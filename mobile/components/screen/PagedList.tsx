@@ -2,13 +2,13 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { GUTTER } from '@/constants/theme';
 import type { PagedResource, Resource } from '@/hooks/queries/resource';
 import { useFocusedInputScroll } from '@/hooks/useKeyboard';
 import { Button } from '../Button';
 import { SCROLL_TAB_INDEX } from '../keyboardScrolling';
 import { Placeholder } from '../states/Placeholder';
+import { Spinner } from '../states/Spinner';
 import { PullToRefresh } from './Refresh';
 
 type ListResource<Item> = Resource<Item[]> & Partial<PagedResource<Item>>;
@@ -38,7 +38,8 @@ function ListFooter({ resource }: { resource: ListResource<unknown> }): ReactNod
         onPress={resource.loadMore}
       />
     );
-  return <ActivityIndicator aria-label={t('common.loading')} style={styles.spinner} />;
+  // The footer is mounted off the screen too, where a spinner would animate for as long as the list exists.
+  return <View style={styles.footer}>{resource.isLoadingMore && <Spinner />}</View>;
 }
 
 /** A list that pages and pulls to refresh, with its skeleton, empty and error states. */
@@ -85,5 +86,5 @@ const styles = StyleSheet.create({
   contentWithFab: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 88 },
   header: { gap: 12, paddingBottom: 8 },
   row: { paddingBottom: 8 },
-  spinner: { padding: GUTTER },
+  footer: { height: 56, justifyContent: 'center' },
 });

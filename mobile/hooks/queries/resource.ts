@@ -11,6 +11,7 @@ export interface Resource<Data> {
 
 export interface PagedResource<Item> extends Resource<Item[]> {
   hasMore: boolean;
+  isLoadingMore: boolean;
   loadMore: () => void;
 }
 
@@ -27,9 +28,10 @@ export function flattenPages<Item extends { id: string }>(data: InfiniteData<Pag
 
 export function getPaging(
   query: UseInfiniteQueryResult<unknown>,
-): Pick<PagedResource<unknown>, 'hasMore' | 'loadMore'> {
+): Pick<PagedResource<unknown>, 'hasMore' | 'isLoadingMore' | 'loadMore'> {
   return {
     hasMore: query.hasNextPage,
+    isLoadingMore: query.isFetchingNextPage,
     async loadMore() {
       if (!query.hasNextPage || query.isFetchingNextPage) return;
       // Fetching the next page would cancel a refetch, and leave the earlier pages stale.
