@@ -33,6 +33,15 @@ test('a lost response keeps the form, and Retry saves it once', async ({ app, pa
   expect(await seller.listAll('listWarehouses')).toMatchObject([{ name: 'السلي' }]);
 });
 
+test('a form takes no text while its save is pending', async ({ app, page, seller }) => {
+  await fillNewWarehouse(app, seller);
+  await page.route('**/api/warehouses', () => undefined);
+  await Promise.all([page.waitForRequest('**/api/warehouses'), pressButtons(app, 'common.save')]);
+  await app.getField(app.t('warehouses.name')).pressSequentially(' 2');
+
+  await expect(app.getField(app.t('warehouses.name'))).toHaveValue('السلي');
+});
+
 test('an expired access token is refreshed once', async ({ app, page, server, seller }) => {
   await fillNewWarehouse(app, seller);
   const requestUrls = [];

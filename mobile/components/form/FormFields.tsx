@@ -1,16 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { useController, type Control, type FieldValues, type Path, type PathValue } from 'react-hook-form';
+import type { FieldValues, Path, PathValue } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useFormField, type Binding } from '@/hooks/form/useFormField';
 import { parseAmount, parseQuantity } from '@midmak/domain/rules/numbers';
 import { IconButton } from '../IconButton';
 import { SwitchRow } from '../SwitchRow';
 import { PickerField, type PickerFieldProps } from './PickerField';
 import { TextField, type TextFieldProps } from './TextField';
-
-export interface Binding<Values extends FieldValues, Output> {
-  control: Control<Values, unknown, Output>;
-  name: Path<Values>;
-}
 
 interface FormTextFieldProps<Values extends FieldValues, Output>
   extends Binding<Values, Output>, TextFieldProps {
@@ -25,10 +21,11 @@ export function FormTextField<Values extends FieldValues, Output>({
   formatOnBlur,
   ...props
 }: FormTextFieldProps<Values, Output>): ReactNode {
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name, defaultValue: defaultValue as PathValue<Values, Path<Values>> });
+  const { ref, value, onChange, error } = useFormField({
+    control,
+    name,
+    defaultValue: defaultValue as PathValue<Values, Path<Values>>,
+  });
 
   function formatValue(): void {
     const text = formatOnBlur?.(value) ?? value;
@@ -41,7 +38,7 @@ export function FormTextField<Values extends FieldValues, Output>({
       value={value}
       onChangeText={onChange}
       onBlur={formatValue}
-      error={fieldState.error?.message}
+      error={error}
       {...props}
     />
   );
@@ -99,19 +96,8 @@ export function FormPicker<Values extends FieldValues, Output>({
   name,
   ...props
 }: Binding<Values, Output> & Omit<PickerFieldProps<string>, 'value' | 'onChange'>): ReactNode {
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name });
-  return (
-    <PickerField<string>
-      ref={ref}
-      value={value}
-      onChange={onChange}
-      error={fieldState.error?.message}
-      {...props}
-    />
-  );
+  const { ref, value, onChange, error } = useFormField({ control, name });
+  return <PickerField<string> ref={ref} value={value} onChange={onChange} error={error} {...props} />;
 }
 
 export function FormSwitch<Values extends FieldValues, Output>({
@@ -119,6 +105,6 @@ export function FormSwitch<Values extends FieldValues, Output>({
   name,
   ...props
 }: Binding<Values, Output> & { title: string; detail?: string }): ReactNode {
-  const { field } = useController({ control, name });
-  return <SwitchRow value={field.value} onChange={field.onChange} {...props} />;
+  const { value, onChange } = useFormField({ control, name });
+  return <SwitchRow value={value} onChange={onChange} {...props} />;
 }

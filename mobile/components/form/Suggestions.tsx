@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { useFormField, type Binding } from '@/hooks/form/useFormField';
 import { Chip } from '../ChipRow';
 import { Row } from '../Layout';
-import type { Binding } from './FormFields';
 
 /** Usual answers for a text field, which fill it with one tap. */
 export function Suggestions<Values extends FieldValues, Output>({
   suggestions,
   ...binding
 }: Binding<Values, Output> & { suggestions: readonly string[] }): ReactNode {
-  const { value, onChange } = useController(binding).field;
+  const { value, onChange } = useFormField(binding);
   return (
     <Row wrap style={styles.row}>
       {suggestions.map((text) => (

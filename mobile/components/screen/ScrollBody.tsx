@@ -8,7 +8,7 @@ import { PullToRefresh } from './Refresh';
 interface ScrollBodyProps {
   gap?: number;
   onRefresh?: () => Promise<unknown>;
-  /** A failed submission focuses an invalid input. The error below it is then scrolled into view. */
+  /** The content ignores touches meanwhile. Afterwards a focused invalid input and its error scroll into view. */
   isSubmitting?: boolean;
 }
 
@@ -28,7 +28,7 @@ export function ScrollBody({
       tabIndex={SCROLL_TAB_INDEX}
       ref={scrollView}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { gap }]}
+      contentContainerStyle={[styles.content, { gap }, isSubmitting && styles.locked]}
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
     >
       {children}
@@ -36,4 +36,7 @@ export function ScrollBody({
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: GUTTER, paddingBottom: SECTION_GAP } });
+const styles = StyleSheet.create({
+  content: { padding: GUTTER, paddingBottom: SECTION_GAP },
+  locked: { pointerEvents: 'none' },
+});

@@ -1,4 +1,5 @@
 import { get, type FieldValues, type Path } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { ApiError, createValidationError, type FieldError } from '@midmak/domain/contract/errors';
 import { encodeValueError } from '@midmak/domain/contract/validation';
 import { useAction } from '../useAction';
@@ -46,6 +47,7 @@ export function useAppForm<Values extends FieldValues, Output, Result>(
   }
 
   async function submitValues(values: Output): Promise<void> {
+    Keyboard.dismiss();
     const result = await onSubmit(values);
     form.markSaved();
     onSuccess?.(result);

@@ -67,12 +67,10 @@ export function Composer({ ticket }: { ticket: Ticket }): ReactNode {
           disabled={form.isPending || attachments.length >= LIMITS.ticketAttachments}
           onPress={() => setIsPicking(true)}
         />
-        {/* Sending clears the field, so text typed during the request would be lost. */}
         <FormTextField
           grow
           multiline
           isLabelHidden
-          readOnly={form.isPending}
           control={form.control}
           name="body"
           label={t('support.reply')}
