@@ -1,5 +1,4 @@
 import { sql, type AliasedRawBuilder, type Expression, type RawBuilder, type SqlBool } from 'kysely';
-import { buildLikePatterns } from '@midmak/domain/rules/text';
 import type { DB } from './schema.generated';
 
 /** `column in (values)` with a single array parameter. */
@@ -28,14 +27,6 @@ export function lookUpRow<Table extends keyof DB>(
 /** Writes `value` into the SQL text, so that a rare value gets a plan of its own. */
 export function equalsEnumValue(column: string, value: string): RawBuilder<SqlBool> {
   return sql`${sql.ref(column)} = ${sql.lit(value)}`;
-}
-
-export function getSearchPatterns(query: string | undefined): string[] | undefined {
-  return query ? buildLikePatterns(query) : undefined;
-}
-
-export function matchesSearch(patterns: Expression<string[]>): RawBuilder<SqlBool> {
-  return sql`search_text like all(${patterns})`;
 }
 
 /** Passes objects as one JSON parameter and reads them as a table, given the SQL type of each column. */

@@ -4,10 +4,13 @@ import pg from 'pg';
 import { accountTables } from './migrations/accounts';
 import { catalogueTables } from './migrations/catalogue';
 import { financeTables } from './migrations/finance';
+import { ledgerTotalTables } from './migrations/ledgerTotals';
 import { messageTables } from './migrations/messages';
 import { orderTables } from './migrations/orders';
 import { previewTables } from './migrations/previews';
 import { recoveryTables } from './migrations/recovery';
+import { salesBoundTables } from './migrations/salesBounds';
+import { searchTables } from './migrations/search';
 
 /**
  * Applied in the order of their names. A released migration is never edited.
@@ -24,9 +27,12 @@ const MIGRATION_SCRIPTS: Record<string, string> = {
   '005_messages': messageTables,
   '006_recovery': recoveryTables,
   '007_previews': previewTables,
+  '008_ledger_totals': ledgerTotalTables,
+  '009_search': searchTables,
+  '010_sales_bounds': salesBoundTables,
 };
 
-async function getMigrations(): Promise<Record<string, Migration>> {
+export async function getMigrations(): Promise<Record<string, Migration>> {
   const migrations: Record<string, Migration> = {};
   for (const [name, script] of Object.entries(MIGRATION_SCRIPTS)) {
     migrations[name] = {

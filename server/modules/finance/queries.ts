@@ -1,4 +1,4 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { requireRecord } from '@midmak/domain/contract/errors';
 import type { DailyRelease, FinanceSummary, LedgerEntry, Statement } from '@midmak/domain/contract/finance';
 import type { Page } from '@midmak/domain/contract/route';
@@ -25,13 +25,33 @@ function selectLedgerEntries(
     .where('storeId', '=', storeId);
 }
 
+/** Whole days come from the daily totals, so the entries of one day are read at most. */
+function sumAvailableAfter(storeId: string, time: string): RawBuilder<string> {
+  const dayEnd = sql`date_trunc('day', ${time}::timestamptz, 'UTC') + interval '24 hours'`;
+  return sql`(select coalesce(sum(amount), 0) from (
+    select amount from ledger_entries
+    where store_id = ${storeId} and available_at > ${time} and available_at < ${dayEnd}
+    union all
+    select available_amount from daily_ledger_totals where store_id = ${storeId} and day_start >= ${dayEnd}
+  ) as amounts)`;
+}
+
+function sumCreatedBefore(storeId: string, time: string): RawBuilder<string> {
+  const dayStart = sql`date_trunc('day', ${time}::timestamptz, 'UTC')`;
+  return sql`(select coalesce(sum(amount), 0.00) from (
+    select amount from ledger_entries
+    where store_id = ${storeId} and created_at >= ${dayStart} and created_at < ${time}
+    union all
+    select created_amount from daily_ledger_totals where store_id = ${storeId} and day_start < ${dayStart}
+  ) as amounts)`;
+}
+
 /** One statement, so that the three totals come from one snapshot. */
 export async function getFinanceSummary(context: Context, storeId: string): Promise<FinanceSummary> {
   const { rows } = await sql<Pick<FinanceSummary, 'balance' | 'onHold' | 'inWithdrawal'>>`
     select
       balance,
-      (select coalesce(sum(amount), 0) from ledger_entries
-        where store_id = stores.id and available_at > ${context.getNow()}) as on_hold,
+      ${sumAvailableAfter(storeId, context.getNow())} as on_hold,
       (select coalesce(sum(amount), 0) from withdrawals
         where store_id = stores.id and status in ('requested', 'processing')) as in_withdrawal
     from stores where id = ${storeId}
@@ -70,19 +90,14 @@ export async function listUpcomingReleases(context: Context, store: Store): Prom
 export async function getStatement(context: Context, store: Store, month: string): Promise<Statement> {
   const monthStart = getPeriodStart(month, store.currency);
   const monthEnd = getPeriodStart(addMonths(month, 1), store.currency);
-  // Counting back from the balance reads few entries for the recent months that sellers ask for.
-  const { rows } = await sql<{ openingBalance: string }>`
-    select balance - (
-      select coalesce(sum(amount), 0) from ledger_entries
-      where store_id = stores.id and created_at >= ${monthStart}
-    ) as opening_balance
-    from stores where id = ${store.id}
-  `.execute(context.db);
+  const { openingBalance } = await context.db
+    .selectNoFrom(sumCreatedBefore(store.id, monthStart).as('openingBalance'))
+    .executeTakeFirstOrThrow();
   const entries = await selectLedgerEntries(context, store.id)
     .where('createdAt', '>=', monthStart)
     .where('createdAt', '<', monthEnd)
     .orderBy('createdAt')
     .orderBy('sequence')
     .execute();
-  return buildStatement(month, requireRecord(rows[0]).openingBalance, entries);
+  return buildStatement(month, openingBalance, entries);
 }

@@ -1,14 +1,15 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Order, OrderDetail, OrderFilter } from '@midmak/domain/contract/orders';
 import type { Page, PageInput } from '@midmak/domain/contract/route';
 import { buildUploadUrl } from '@midmak/domain/contract/urls';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
-import { formatTimestamp, getSearchPatterns, isInSubquery, matchesSearch } from '../../db/expressions';
-import { cutPage, getPageBounds, limitToPage, mapPage, type PageBounds } from '../../db/pagination';
+import { formatTimestamp, isAnyOf } from '../../db/expressions';
+import { cutPage, getPageBounds, mapPage } from '../../db/pagination';
 import { precompileQuery } from '../../db/precompile';
 import type { DB } from '../../db/schema.generated';
+import { getSearchParams, selectPageIds, type PageParams } from '../../db/search';
 
 type OrderRow = Omit<Order, 'proofPhotoUrl'>;
 
@@ -71,21 +72,19 @@ export async function findOrder(context: Context, id: string): Promise<OrderDeta
 }
 
 type ListFilter = OrderFilter & { storeId?: string };
-type PageParams = Omit<ListFilter, 'q'> & PageBounds & { searchPatterns?: string[] };
 
-/** The inner query reads an index alone, so orders that do not match cost no table access. */
-const selectOrderPage = precompileQuery<PageParams>()((db, param, hasParam) => {
-  let ids = db.selectFrom('orders').select('id');
-  if (hasParam('storeId')) ids = ids.where('storeId', '=', param('storeId'));
-  if (hasParam('status')) ids = ids.where('status', '=', param('status'));
-  if (hasParam('searchPatterns')) ids = ids.where(matchesSearch(param('searchPatterns')));
+const selectOrderPage = precompileQuery<ListFilter & PageParams>()((db, param, hasParam) => {
+  const indexed = hasParam('status') ? [sql<boolean>`status = ${param('status')}`] : [];
   return selectOrders(db)
-    .where(isInSubquery('id', limitToPage(ids, 'orders', param)))
+    .where(isAnyOf('id', selectPageIds('orders', { indexed }, param, hasParam)))
     .orderBy('sequence', 'desc');
 });
 
 export async function listOrders(context: Context, filter: ListFilter & PageInput): Promise<Page<Order>> {
-  const searchPatterns = getSearchPatterns(filter.q);
-  const rows = await selectOrderPage(context.db, { searchPatterns, ...filter, ...getPageBounds(filter) });
+  const rows = await selectOrderPage(context.db, {
+    ...filter,
+    ...getSearchParams(filter.q),
+    ...getPageBounds(filter),
+  });
   return mapPage(cutPage(rows, filter), (row) => mapOrderRow(context, row));
 }
