@@ -36,12 +36,18 @@ export const LIST_SCENES = [
   ['notifications', '/notifications'],
 ];
 
+/** Runs in the page. Content may still be loading, so the offset is set again until the viewport changes. */
+function holdScrollOffset(offset) {
+  const timer = setInterval(() => {
+    for (const element of document.elementsFromPoint(8, 400)) {
+      if (getComputedStyle(element).overflowY === 'auto') element.scrollTop = offset;
+    }
+  }, 100);
+  addEventListener('resize', () => clearInterval(timer));
+}
+
 function scrollDown({ page }, distance) {
-  return async () => {
-    await page.waitForTimeout(1000);
-    await page.mouse.move(8, 400);
-    await page.mouse.wheel(0, distance);
-  };
+  return () => page.evaluate(holdScrollOffset, distance);
 }
 
 export function scrollToEnd(app) {

@@ -146,9 +146,9 @@ test('queued, rejected and conflicting edits', async ({ app, seller, language })
   await page.unroute('**/api/**');
   problems.push(
     ...(await captureScenes(app, language, 'sync', [
-      ['conflict', '/products'],
+      ['conflict', '/products', () => page.getByRole('dialog').waitFor()],
       ['rejected', '/sync', t('conflict.later')],
-      ['fix-write-off', '/sync', t('conflict.later'), scrollToEnd(app), t('sync.fix')],
+      ['fix-write-off', '/sync', t('conflict.later'), t('sync.fix')],
     ])),
   );
 
