@@ -50,11 +50,18 @@ export function AmountCard({
             {formatMoney(amount)}
           </AppText>
         </Column>
-        {card.onPress && <Icon name="chevron-forward" size={16} color="secondary" />}
+        {card.onPress && (
+          <Column style={styles.chevron}>
+            <Icon name="chevron-forward" size={16} color="secondary" />
+          </Column>
+        )}
       </Row>
       {children}
     </SectionCard>
   );
 }
 
-const styles = StyleSheet.create({ compact: { paddingVertical: 12 } });
+const styles = StyleSheet.create({
+  compact: { paddingVertical: 12 },
+  chevron: { position: 'absolute', top: 0, end: 0 },
+});

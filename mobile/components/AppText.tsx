@@ -31,6 +31,9 @@ function getTextAlign(align: Alignment, isRtl: boolean): TextStyle['textAlign'] 
 /** Android ignores `writingDirection`, and takes the direction from the first strong character. */
 const DIRECTION_MARKS = { rtl: '\u200F', ltr: '\u200E' };
 
+/** The largest amount still fits the width of a phone at this scale. */
+const MAX_DISPLAY_SCALE = 1.15;
+
 export function AppText({
   children,
   variant = 'body',
@@ -38,7 +41,7 @@ export function AppText({
   align = 'start',
   direction,
   grow,
-  maxFontSizeMultiplier = MAX_TEXT_SCALE,
+  maxFontSizeMultiplier = variant === 'display' ? MAX_DISPLAY_SCALE : MAX_TEXT_SCALE,
   style,
   ...props
 }: AppTextProps): ReactNode {

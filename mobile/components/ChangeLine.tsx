@@ -19,24 +19,26 @@ export function ChangeLine({ label, before, after }: Change): ReactNode {
       <AppText variant="caption" color="secondary" style={styles.label}>
         {label}
       </AppText>
-      {before !== undefined && (
-        <>
-          <AppText
-            variant="caption"
-            color="secondary"
-            numberOfLines={2}
-            accessibilityHint={t('common.previousValue')}
-          >
-            {before}
-          </AppText>
-          <Icon name="arrow-forward" size={14} color="secondary" />
-        </>
-      )}
-      <AppText variant="label" numberOfLines={2}>
-        {after}
-      </AppText>
+      <Row wrap style={styles.line}>
+        {before !== undefined && (
+          <>
+            <AppText
+              variant="caption"
+              color="secondary"
+              numberOfLines={2}
+              accessibilityHint={t('common.previousValue')}
+            >
+              {before}
+            </AppText>
+            <Icon name="arrow-forward" size={14} color="secondary" />
+          </>
+        )}
+        <AppText variant="label" numberOfLines={2}>
+          {after}
+        </AppText>
+      </Row>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ line: { rowGap: 0 }, label: { flexGrow: 1 } });
+const styles = StyleSheet.create({ line: { rowGap: 0, maxWidth: '100%' }, label: { flexGrow: 1 } });

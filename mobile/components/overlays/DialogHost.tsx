@@ -56,6 +56,6 @@ export function DialogHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  dialog: { marginHorizontal: 24, maxHeight: '90%', borderRadius: RADIUS.sheet },
+  dialog: { alignSelf: 'center', width: '88%', maxWidth: 400, maxHeight: '90%', borderRadius: RADIUS.sheet },
   content: { gap: 20, padding: 20, paddingBottom: 12 },
 });
