@@ -3,8 +3,8 @@ import { createStockedProduct } from '../support/factories';
 import { expect, test } from './fixtures';
 import { fillFields, getQuantityField, pressButtons } from './steps';
 
-async function openEditor(app, seller) {
-  const product = await createStockedProduct(seller, { quantity: 100 });
+async function openEditor(app, seller, fields = {}) {
+  const product = await createStockedProduct(seller, { quantity: 100, ...fields });
   await app.signIn(seller.credentials);
   await app.getTab('Products').click();
   await app.getAllByTestId('product-row').click();
@@ -32,4 +32,14 @@ test('deleting a product names its stock first', async ({ app, page, seller }) =
 
   await expect(app.getText(app.t('products.emptyTitle'))).toBeVisible();
   await expect.poll(() => seller.listAll('listProducts')).toEqual([]);
+});
+
+test('Publish on a draft also saves what was typed', async ({ app, seller }) => {
+  const product = await openEditor(app, seller, { status: 'draft' });
+  await fillFields(app, { 'productFields.price': '18' });
+  await pressButtons(app, 'bulk.publish');
+
+  await expect
+    .poll(() => readProduct(seller, product))
+    .toMatchObject({ status: 'published', price: '18.00' });
 });

@@ -33,3 +33,12 @@ test('a receipt, a write-off and a transfer each leave their movements', async (
   const quantities = Object.fromEntries(stockLines.map((line) => [line.warehouseId, line.quantity]));
   expect(quantities).toEqual({ [source.id]: 105, [destination.id]: 40 });
 });
+
+test('a product in the low-stock list opens on its stock', async ({ app, seller }) => {
+  await createStockedProduct(seller, { quantity: 5 });
+  await app.signIn(seller.credentials);
+  await app.getButton(`1 ${app.t('home.lowStock')}`).click();
+  await app.getAllByTestId('product-row').click();
+
+  await expect(app.getButton(app.t('stock.action.received'))).toBeVisible();
+});

@@ -12,6 +12,7 @@ import { useMarkRecordViewed } from '@/hooks/queries/notifications';
 import { useOrder } from '@/hooks/queries/orders';
 import { useAction } from '@/hooks/useAction';
 import { useDraftValue } from '@/hooks/useDrafts';
+import { useFormatter } from '@/hooks/useFormatter';
 import { printDocument, shareDocument } from '@/services/device/documents';
 import { formatOrderNumber } from '@/services/format';
 import type { OrderDetail } from '@midmak/domain/contract/orders';
@@ -52,6 +53,7 @@ function OtherActions({ order }: { order: OrderDetail }): ReactNode {
 
 export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactNode {
   const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
   const resource = useOrder(route.params.orderId);
   useMarkRecordViewed(route.params.orderId);
   const order = resource.data;
@@ -62,6 +64,7 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactN
   return (
     <Screen
       title={t('orders.titleWithNumber', { number: formatOrderNumber(order.number) })}
+      subtitle={`${t('orders.itemCount', { count: order.itemCount })} · ${formatMoney(order.total)}`}
       actions={<RefreshButton onRefresh={resource.refresh} />}
       footer={
         isOpenStatus(order.status) && (

@@ -67,7 +67,7 @@ export function OrdersScreen({ route, navigation }: TabProps<'Orders'>): ReactNo
             {ORDER_STATUSES.map((value) => (
               <Chip
                 key={value}
-                label={[t(`orders.status.${value}`), counts[value]].join(' ').trim()}
+                label={t(`orders.status.${value}`) + (counts[value] ? ` (${counts[value]})` : '')}
                 isSelected={status === value}
                 onPress={() => showStatus(value)}
               />

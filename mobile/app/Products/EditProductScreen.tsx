@@ -6,7 +6,7 @@ import { PlaceholderScreen } from '@/components/screen/Screen';
 import { Shortcuts } from '@/components/Shortcuts';
 import { useProduct } from '@/hooks/queries/products';
 import { useWarehouses } from '@/hooks/queries/warehouses';
-import { isolateLtr } from '@/services/format';
+import { useFormatter } from '@/hooks/useFormatter';
 import type { LocalProduct } from '@/services/offline/edits';
 import type { Warehouse } from '@midmak/domain/contract/warehouses';
 import type { ScreenProps } from '../navigation/routes';
@@ -25,22 +25,29 @@ function EditProductForm({
 }): ReactNode {
   const { t } = useTranslation();
   const { navigate, goBack, dispatch } = useNavigation();
+  const { getProductName } = useFormatter();
   const productId = product.id;
   const form = useEditForm(product, warehouses, onParked);
   const { changeStatus, deleteProduct } = useProductActions(product, () => {
     form.markSaved();
     goBack();
   });
+
+  function saveAndPublish(): void {
+    form.setValue('isPublished', true);
+    form.submit();
+  }
+
   const visibilityShortcuts = {
     published: [{ icon: 'eye-off', label: t('products.hide'), onPress: () => changeStatus.run('hidden') }],
     hidden: [{ icon: 'eye', label: t('products.show'), onPress: () => changeStatus.run('published') }],
-    draft: [],
+    draft: [{ icon: 'storefront', label: t('bulk.publish'), onPress: saveAndPublish }],
   } as const;
 
   return (
     <ProductEditor
       title={t('products.editTitle')}
-      subtitle={isolateLtr(product.sku)}
+      subtitle={getProductName(product)}
       actions={
         <IconButton
           variant="danger"

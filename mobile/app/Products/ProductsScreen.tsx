@@ -31,9 +31,11 @@ export function ProductsScreen({ route, navigation }: TabProps<'Products'>): Rea
   const matchCount = useProductCount(filter).data;
   const totalCount = useProductCount({}).data;
   const selection = useProductSelection(filter, matchCount ?? 0);
+  const isStoreEmpty = totalCount === 0 && !query;
+  const productScreen = view === 'low_stock' || view === 'out_of_stock' ? 'ProductStock' : 'EditProduct';
   const openProduct = useCallback(
-    (productId: string) => navigation.navigate('EditProduct', { productId }),
-    [navigation],
+    (productId: string) => navigation.navigate(productScreen, { productId }),
+    [navigation, productScreen],
   );
   const addProduct = (): void => navigation.navigate('NewProduct');
   const openSheets = (): void => navigation.navigate('ImportExport');
@@ -44,7 +46,7 @@ export function ProductsScreen({ route, navigation }: TabProps<'Products'>): Rea
       title={t('tabs.Products')}
       subtitle={
         matchCount === undefined
-          ? ' '
+          ? '\u00A0'
           : t('products.count', { count: matchCount, number: formatNumber(matchCount) })
       }
       actions={
@@ -55,14 +57,18 @@ export function ProductsScreen({ route, navigation }: TabProps<'Products'>): Rea
             {Boolean(totalCount) && (
               <Button compact variant="text" label={t('common.select')} onPress={selection.start} />
             )}
-            <IconButton icon="swap-vertical-outline" label={t('sheets.title')} onPress={openSheets} />
+            <IconButton icon="document-attach-outline" label={t('sheets.title')} onPress={openSheets} />
           </>
         )
       }
       toolbar={
         <>
-          <SearchField label={t('products.search')} onSearch={setQuery} />
-          <ProductFilters filters={{ view, warehouseId, category }} onChange={navigation.setParams} />
+          {!isStoreEmpty && (
+            <>
+              <SearchField label={t('products.search')} onSearch={setQuery} />
+              <ProductFilters filters={{ view, warehouseId, category }} onChange={navigation.setParams} />
+            </>
+          )}
           <FirstSyncProgress loadedCount={totalCount} />
         </>
       }
@@ -90,9 +96,10 @@ export function ProductsScreen({ route, navigation }: TabProps<'Products'>): Rea
               title={t('products.emptyTitle')}
               message={t('products.emptyMessage')}
             >
+              <Button compact icon="add" label={t('products.add')} onPress={addProduct} />
               <Button
                 compact
-                variant="secondary"
+                variant="text"
                 icon="document-attach-outline"
                 label={t('home.importSheet')}
                 onPress={openSheets}
@@ -101,7 +108,7 @@ export function ProductsScreen({ route, navigation }: TabProps<'Products'>): Rea
           )
         }
       />
-      {!selection.isActive && <Fab label={t('products.add')} onPress={addProduct} />}
+      {!selection.isActive && !isStoreEmpty && <Fab label={t('products.add')} onPress={addProduct} />}
     </Screen>
   );
 }

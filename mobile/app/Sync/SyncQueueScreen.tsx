@@ -21,13 +21,13 @@ export function SyncQueueScreen(): ReactNode {
   const entries = useOutboxEntries();
   const failedProductIds = new Set(entries.filter((entry) => entry.error).map((entry) => entry.product.id));
   const rows = entries.map((entry) => ({ id: String(entry.sequence), entry }));
-  const hasEntries = entries.length > 0;
+  const hasSendableEntries = entries.some((entry) => !failedProductIds.has(entry.product.id));
 
   return (
     <Screen
       title={t('sync.title')}
       footer={
-        hasEntries && (
+        hasSendableEntries && (
           <Button icon="sync" label={t('sync.syncNow')} isPending={syncNow.isPending} onPress={syncNow.run} />
         )
       }
@@ -35,7 +35,7 @@ export function SyncQueueScreen(): ReactNode {
       <PagedList
         resource={{ data: rows, error: null, refresh: sync.retryNow }}
         header={
-          hasEntries && (
+          hasSendableEntries && (
             <AppText variant="caption" color="secondary">
               {t('sync.explanation')}
             </AppText>
@@ -47,6 +47,7 @@ export function SyncQueueScreen(): ReactNode {
         empty={
           <EmptyState
             icon="cloud-done-outline"
+            tone="green"
             title={t('sync.emptyTitle')}
             message={t('sync.emptyMessage')}
           />

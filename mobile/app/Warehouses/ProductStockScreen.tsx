@@ -96,7 +96,7 @@ export function ProductStockScreen({ route, navigation }: ScreenProps<'ProductSt
     <Screen title={t('stock.title')} subtitle={isolateLtr(product.sku)}>
       <ScrollBody gap={12} onRefresh={resource.refresh}>
         <Row wrap gap={4} justify="space-between">
-          <AppText variant="title" direction="auto">
+          <AppText variant="title" direction="auto" numberOfLines={3}>
             {getProductName(product)}
           </AppText>
           <Row gap={4}>

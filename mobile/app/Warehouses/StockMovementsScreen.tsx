@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { ChangeLine } from '@/components/ChangeLine';
-import { IconDisc } from '@/components/Icon';
+import { IconDisc, type IconName } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { PagedList } from '@/components/screen/PagedList';
 import { Screen } from '@/components/screen/Screen';
@@ -15,12 +15,23 @@ import { formatNumber, formatOrderNumber, formatSignedNumber } from '@/services/
 import type { StockMovement } from '@midmak/domain/contract/stock';
 import type { ScreenProps } from '../navigation/routes';
 
+const REASON_ICONS: Record<StockMovement['reason'], IconName> = {
+  created: 'flag-outline',
+  counted: 'clipboard-outline',
+  received: 'download-outline',
+  written_off: 'trash-outline',
+  transferred: 'swap-horizontal',
+  shipped: 'receipt-outline',
+  imported: 'document-attach-outline',
+  deleted: 'trash-outline',
+};
+
 function MovementRow({ movement, subject }: { movement: StockMovement; subject: string }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
   const navigation = useNavigation();
   const { orderId, orderNumber, quantityBefore, quantityAfter } = movement;
-  const tone = quantityAfter > quantityBefore ? 'green' : 'red';
+  const color = quantityAfter > quantityBefore ? 'green' : 'red';
 
   return (
     <Card
@@ -28,18 +39,20 @@ function MovementRow({ movement, subject }: { movement: StockMovement; subject: 
       onPress={orderId ? () => navigation.navigate('OrderDetail', { orderId }) : undefined}
     >
       <Row gap={12}>
-        <IconDisc name={tone === 'green' ? 'arrow-down' : 'arrow-up'} tone={tone} />
+        <IconDisc name={REASON_ICONS[movement.reason]} />
         <Column grow>
-          <AppText variant="label">
-            {t(`stock.reason.${movement.reason}`)} {orderNumber && formatOrderNumber(orderNumber)}
-          </AppText>
+          <Row wrap gap={0} justify="space-between">
+            <AppText variant="label">
+              {t(`stock.reason.${movement.reason}`)} {orderNumber && formatOrderNumber(orderNumber)}
+            </AppText>
+            <AppText variant="subtitle" color={color}>
+              {formatSignedNumber(quantityAfter - quantityBefore)}
+            </AppText>
+          </Row>
           <AppText variant="caption" color="secondary" direction="auto" numberOfLines={2}>
             {subject}
           </AppText>
         </Column>
-        <AppText variant="subtitle" color={tone}>
-          {formatSignedNumber(quantityAfter - quantityBefore)}
-        </AppText>
       </Row>
       {movement.note ? <AppText direction="auto">{movement.note}</AppText> : null}
       <ChangeLine

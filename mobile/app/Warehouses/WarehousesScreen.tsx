@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon, IconDisc } from '@/components/Icon';
 import { Column, Divider, Row } from '@/components/Layout';
@@ -41,11 +42,13 @@ function WarehouseRow({ warehouse, onPress }: { warehouse: Warehouse; onPress: (
 
 export function WarehousesScreen({ navigation }: ScreenProps<'Warehouses'>): ReactNode {
   const { t } = useTranslation();
+  const warehouses = useWarehousesWithTotals();
+  const addAction = { label: t('warehouses.add'), onPress: () => navigation.navigate('NewWarehouse') };
   return (
     <Screen title={t('warehouses.title')}>
       <PagedList
         hasFab
-        resource={useWarehousesWithTotals()}
+        resource={warehouses}
         renderItem={(warehouse) => (
           <WarehouseRow
             warehouse={warehouse}
@@ -57,10 +60,12 @@ export function WarehousesScreen({ navigation }: ScreenProps<'Warehouses'>): Rea
             icon="business-outline"
             title={t('warehouses.emptyTitle')}
             message={t('warehouses.emptyMessage')}
-          />
+          >
+            <Button compact icon="add" {...addAction} />
+          </EmptyState>
         }
       />
-      <Fab label={t('warehouses.add')} onPress={() => navigation.navigate('NewWarehouse')} />
+      {warehouses.data?.length !== 0 && <Fab {...addAction} />}
     </Screen>
   );
 }

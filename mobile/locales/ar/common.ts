@@ -93,7 +93,7 @@ export const common = {
     importSheet: 'استيراد ملف',
     waitingOrders: 'بانتظار قبولك',
     firstStepsTitle: 'لنجهّز متجرك',
-    firstWarehouseHint: 'البداية بالمستودع الذي فيه بضاعتك، ثم أول منتج.',
+    firstWarehouseHint: 'ابدأ بالمستودع الذي فيه بضاعتك، ثم أضف أول منتج.',
     firstProductHint: 'مستودعك جاهز. بقيت إضافة منتج، أو استيراد قائمتك كاملة من ملف إكسل.',
   },
 };

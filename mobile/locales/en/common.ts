@@ -81,8 +81,8 @@ export const common = {
   },
   home: {
     newOrdersToday: 'New orders today',
-    olderOrders_one: '{{count}} older order waits',
-    olderOrders_other: '{{count}} older orders wait',
+    olderOrders_one: '{{count}} older order waiting',
+    olderOrders_other: '{{count}} older orders waiting',
     lowStock: 'Low stock',
     openTickets: 'Open tickets',
     unreadReviews: 'Unread reviews',

@@ -9,7 +9,7 @@ export const sync = {
     failedCount_one: '{{count}} edit needs your attention',
     failedCount_other: '{{count}} edits need your attention',
     state: { queued: 'Queued', failed: 'Needs attention' },
-    savedLocally: 'Saved on this device. It will sync by itself.',
+    savedLocally: 'Saved on this device. It will sync automatically.',
     parked: 'Saved on this device. It will sync once this product’s refused edit is fixed.',
     kind: {
       createProduct: 'New product',
@@ -18,7 +18,7 @@ export const sync = {
       setStockLine: 'Stock count',
     },
     explanation: 'These edits are safe on this device, and are sent in order when there is a connection.',
-    blocked: 'Waits for an earlier edit of this product.',
+    blocked: 'Waiting for an earlier edit of this product.',
     syncNow: 'Sync now',
     fix: 'Fix',
     discard: 'Discard',
@@ -36,7 +36,7 @@ export const sync = {
     quantity:
       'In {{warehouse}} you changed {{expected}} to {{requested}}, but meanwhile it became {{current}}. Which is right?',
     lowStockThreshold:
-      'In {{warehouse}} you set the low-stock level to {{requested}}, but meanwhile it became {{current}}. Which is right?',
+      'In {{warehouse}} you set the alert level to {{requested}}, but meanwhile it became {{current}}. Which is right?',
     field: '“{{field}}” was changed elsewhere while you were editing. Which do you want?',
     keepCurrent: 'Keep the current value',
     applyDifference: 'Apply my difference ({{difference}})',

@@ -23,14 +23,15 @@ export function FirstSteps(): ReactNode {
         {t(needsWarehouse ? 'home.firstWarehouseHint' : 'home.firstProductHint')}
       </AppText>
       <Row wrap>
-        <Button
-          grow
-          compact
-          variant={needsWarehouse ? 'primary' : 'secondary'}
-          icon="business-outline"
-          label={t('warehouses.add')}
-          onPress={() => navigate('NewWarehouse')}
-        />
+        {needsWarehouse && (
+          <Button
+            grow
+            compact
+            icon="business-outline"
+            label={t('warehouses.add')}
+            onPress={() => navigate('NewWarehouse')}
+          />
+        )}
         <Button
           grow
           compact
@@ -39,6 +40,16 @@ export function FirstSteps(): ReactNode {
           label={t('products.add')}
           onPress={() => navigate('NewProduct')}
         />
+        {!needsWarehouse && (
+          <Button
+            grow
+            compact
+            variant="secondary"
+            icon="document-attach-outline"
+            label={t('home.importSheet')}
+            onPress={() => navigate('ImportExport')}
+          />
+        )}
       </Row>
     </SectionCard>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Panel, Section } from '@/components/Card';
@@ -8,7 +9,6 @@ import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { Photo } from '@/components/media/Photo';
 import { OptionSheet } from '@/components/overlays/OptionSheet';
-import { SummaryLine } from '@/components/SummaryLine';
 import { useIsOnline } from '@/context/RuntimeContext';
 import { usePhotoUri } from '@/hooks/queries/files';
 import { useOrderWrite } from '@/hooks/queries/orders';
@@ -45,7 +45,9 @@ function MoveItemButton({ item, itemIndex, product }: ItemProps): ReactNode {
     .map((line) => ({
       value: line.warehouseId,
       label: getWarehouseName(line.warehouseId),
-      detail: t('orders.availableThere', { quantity: formatQuantity(getLineAvailability(line), item.unit) }),
+      detail: t('stock.availableQuantity', {
+        quantity: formatQuantity(getLineAvailability(line), item.unit),
+      }),
     }));
   if (options.every((option) => option.value === item.warehouseId)) return null;
 
@@ -114,10 +116,15 @@ function ItemPanel({
           </AppText>
         </Column>
       </Row>
-      <SummaryLine
-        label={`${formatQuantity(item.qty, item.unit)} × ${formatMoney(item.unitPrice)}`}
-        value={formatMoney(multiplyMoney(item.unitPrice, item.qty))}
-      />
+      <Row wrap gap={4}>
+        <AppText variant="subtitle">{formatQuantity(item.qty, item.unit)}</AppText>
+        <AppText variant="caption" color="secondary">
+          × {formatMoney(item.unitPrice)}
+        </AppText>
+        <AppText variant="label" align="end" style={styles.amount}>
+          {formatMoney(multiplyMoney(item.unitPrice, item.qty))}
+        </AppText>
+      </Row>
       <Row gap={4}>
         <Icon name="business-outline" size={16} color="secondary" />
         <AppText grow variant="caption" color="secondary" direction="auto">
@@ -148,3 +155,5 @@ export function ItemsSection({ order, shortages }: { order: OrderDetail; shortag
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ amount: { flexGrow: 1 } });

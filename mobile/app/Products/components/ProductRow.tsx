@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -70,7 +71,14 @@ export const ProductRow = memo(function ProductRow({
             <AppText variant="caption" color="secondary">
               {isRated ? product.ratingAvg.toFixed(1) : t('reviews.none')}
             </AppText>
-            <AppText grow variant="caption" color="secondary" align="end" direction="ltr" numberOfLines={1}>
+            <AppText
+              variant="caption"
+              color="secondary"
+              align="end"
+              direction="ltr"
+              numberOfLines={1}
+              style={styles.sku}
+            >
               {product.sku}
             </AppText>
           </Row>
@@ -79,3 +87,5 @@ export const ProductRow = memo(function ProductRow({
     </Card>
   );
 });
+
+const styles = StyleSheet.create({ sku: { flexGrow: 1 } });

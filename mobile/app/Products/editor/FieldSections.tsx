@@ -51,6 +51,7 @@ export function DetailsSection({ control }: Pick<ProductForm, 'control'>): React
         name="sku"
         icon="barcode-outline"
         label={t('productFields.sku')}
+        placeholder={t('products.skuExample')}
         autoCapitalize="characters"
       />
       <FormTextField

@@ -69,19 +69,14 @@ export function PhotosSection({ control }: Pick<ProductForm, 'control'>): ReactN
     <Column gap={12}>
       <SectionHeading icon="images" title={t('productFields.photoIds')} />
       <ChipRow>
-        {photoIds.map((id, index) => (
-          <PhotoTile
-            key={id}
-            photoId={id}
-            number={index + 1}
-            onRemove={() => onChange(omitPhoto(id))}
-            onMakeFirst={() => onChange([id, ...omitPhoto(id)])}
-          />
-        ))}
         {freeCount > 0 && (
           <Touchable
             onPress={() => setIsAdding(true)}
-            style={[styles.addTile, { borderColor: fieldState.error ? colors.red : colors.accent }]}
+            style={[
+              styles.addTile,
+              photoIds.length === 0 && styles.onlyTile,
+              { borderColor: fieldState.error ? colors.red : colors.accent },
+            ]}
           >
             <Icon name="add-circle" size={32} />
             <AppText variant="label" color="accent" align="center" maxFontSizeMultiplier={1.3}>
@@ -92,6 +87,15 @@ export function PhotosSection({ control }: Pick<ProductForm, 'control'>): ReactN
             </AppText>
           </Touchable>
         )}
+        {photoIds.map((id, index) => (
+          <PhotoTile
+            key={id}
+            photoId={id}
+            number={index + 1}
+            onRemove={() => onChange(omitPhoto(id))}
+            onMakeFirst={() => onChange([id, ...omitPhoto(id)])}
+          />
+        ))}
       </ChipRow>
       {isAdding && (
         <FileSourceSheet
@@ -108,6 +112,7 @@ export function PhotosSection({ control }: Pick<ProductForm, 'control'>): ReactN
 const styles = StyleSheet.create({
   number: { position: 'absolute', top: 8, start: 8 },
   actions: { position: 'absolute', top: 0, bottom: 0, end: 0 },
+  onlyTile: { flexGrow: 1 },
   addTile: {
     width: TILE_SIZE,
     height: TILE_SIZE,

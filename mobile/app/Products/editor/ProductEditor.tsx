@@ -66,11 +66,13 @@ export function ProductEditor({
     <FormScreen {...screen} form={form} footer={<PublishErrors control={control} />}>
       {children}
       {product?.status === 'hidden' && (
-        <Notice tone="grey" icon="eye-off" message={t('products.hiddenHint')} />
+        <Notice tone="amber" icon="eye-off" message={t('products.hiddenHint')} />
       )}
       <PhotosSection control={control} />
+      {/* Most edits change the price, whereas a new product starts with its name. */}
+      {product && <PriceSection control={control} />}
       <DetailsSection control={control} />
-      <PriceSection control={control} />
+      {!product && <PriceSection control={control} />}
       {isFirstScreenShown && <StockSection form={form} warehouses={warehouses} product={product} />}
       {product?.status !== 'hidden' && (
         <PublishSwitch control={control} isPublishedNow={product?.status === 'published'} />

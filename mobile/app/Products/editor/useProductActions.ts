@@ -34,6 +34,7 @@ export function useProductActions(product: LocalProduct, onDeleted: () => void):
     const choice = await showDialog({
       title: t('products.cannotDelete'),
       message: t('products.openOrdersHint'),
+      cancelLabel: t('common.close'),
       choices:
         product.status === 'published' ? [{ id: 'hide', label: t('products.hide'), variant: 'primary' }] : [],
     });

@@ -107,15 +107,19 @@ function SampleCard({ sample }: { sample: ImportSample }): ReactNode {
 
 export function PreviewStep({ preview, options }: ParsedSheet): ReactNode {
   const { t } = useTranslation();
-  const { counts, samples } = preview;
+  const { counts, samples, quantitiesLeftOut } = preview;
   const linksWarehouse =
     Boolean(options.warehouseId) || Object.values(preview.warehouseColumns).some(Boolean);
   return (
     <>
       <Column gap={12}>
         <Counts counts={counts} />
-        {counts.create > 0 && !linksWarehouse && <Notice tone="amber" message={t('sheets.noWarehouse')} />}
-        {preview.quantitiesLeftOut && <Notice tone="amber" message={t('sheets.quantitiesLeftOut')} />}
+        {(quantitiesLeftOut || (counts.create > 0 && !linksWarehouse)) && (
+          <Notice
+            tone="amber"
+            message={t(quantitiesLeftOut ? 'sheets.quantitiesLeftOut' : 'sheets.noWarehouse')}
+          />
+        )}
         <AppText variant="caption" color="secondary">
           {t('sheets.previewHint')}
         </AppText>
@@ -140,7 +144,8 @@ export function ResultStep({ result }: { result: ImportResult }): ReactNode {
   return (
     <>
       <EmptyState
-        icon="checkmark-circle-outline"
+        icon="checkmark"
+        tone="green"
         title={t('sheets.done')}
         message={t(result.counts.create > 0 ? 'sheets.publishHint' : 'sheets.updatedHint')}
       />

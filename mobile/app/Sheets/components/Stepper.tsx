@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { Row } from '@/components/Layout';
+import { Column, Row } from '@/components/Layout';
 import { StepMarker, type StepState } from '@/components/StepMarker';
+import { useAppearance } from '@/context/AppearanceContext';
 import { IMPORT_STEPS, type ImportState } from '../useImportFlow';
 
 function getStepState(index: number, currentIndex: number): StepState {
@@ -13,12 +15,19 @@ function getStepState(index: number, currentIndex: number): StepState {
 
 export function Stepper({ step }: Pick<ImportState, 'step'>): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useAppearance();
   const currentIndex = step === 'done' ? IMPORT_STEPS.length : IMPORT_STEPS.indexOf(step);
   return (
     <Card>
-      <Row wrap justify="space-between">
+      <Row>
         {IMPORT_STEPS.map((name, index) => (
-          <Row key={name}>
+          <Row key={name} style={index > 0 && styles.laterStep}>
+            {index > 0 && (
+              <Column
+                grow
+                style={{ height: 2, backgroundColor: index <= currentIndex ? colors.accent : colors.panel }}
+              />
+            )}
             <StepMarker number={index + 1} state={getStepState(index, currentIndex)} />
             <AppText
               variant="captionStrong"
@@ -33,3 +42,5 @@ export function Stepper({ step }: Pick<ImportState, 'step'>): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ laterStep: { flexGrow: 1 } });

@@ -51,8 +51,16 @@ export function EntryActions({ entry }: { entry: OutboxEntry }): ReactNode {
   return (
     <Row wrap justify="flex-end">
       {isFixable(entry) && <Button grow compact label={t('sync.fix')} onPress={fixEntry} />}
-      {error && <Button grow compact variant="secondary" label={t('common.retry')} onPress={retry.run} />}
-      <Button compact variant={error ? 'danger' : 'text'} label={t('sync.discard')} onPress={discard.run} />
+      {error && !hasConflict(entry) && (
+        <Button grow compact variant="secondary" label={t('common.retry')} onPress={retry.run} />
+      )}
+      <Button
+        compact
+        grow={Boolean(error)}
+        variant={error ? 'danger' : 'text'}
+        label={t('sync.discard')}
+        onPress={discard.run}
+      />
       {isSheetOpen && hasConflict(entry) && <ConflictSheet entry={entry} onClose={closeSheet} />}
       {isSheetOpen && edit.route === 'adjustStock' && (
         <AdjustmentFixSheet entry={entry} adjustment={edit.input} onClose={closeSheet} />

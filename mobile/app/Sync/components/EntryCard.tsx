@@ -24,18 +24,19 @@ export function EntryCard({ entry, isBlocked }: { entry: OutboxEntry; isBlocked:
 
   return (
     <Card testID="outbox-entry">
-      <Row align="flex-start">
-        <Column grow>
-          <AppText variant="label" direction="auto">
-            {getProductName(entry.product)}
-          </AppText>
+      <Column>
+        <AppText variant="label" direction="auto">
+          {getProductName(entry.product)}
+        </AppText>
+        <Row wrap gap={4} justify="space-between">
+          {' '}
           <AppText
             variant="caption"
             color="secondary"
           >{`${kind} · ${formatRecentTime(entry.savedAt)}`}</AppText>
-        </Column>
-        <SyncBadge state={error ? 'failed' : 'queued'} />
-      </Row>
+          <SyncBadge state={error ? 'failed' : 'queued'} />
+        </Row>
+      </Column>
       {changes.length > 0 && (
         <Panel gap={4}>
           {changes.map((change, index) => (

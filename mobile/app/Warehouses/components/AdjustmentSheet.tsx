@@ -9,10 +9,12 @@ import { typedQuantity } from '@/hooks/form/typedFields';
 import { useAppForm, type AppForm } from '@/hooks/form/useAppForm';
 import { useSubmitFormEdit } from '@/hooks/queries/edits';
 import { useEditFeedback } from '@/hooks/useEditFeedback';
+import { useFormatter } from '@/hooks/useFormatter';
 import type { ProductState } from '@midmak/domain/contract/products';
 import { routes } from '@midmak/domain/contract/routes';
 import type { StockAdjustment } from '@midmak/domain/contract/stock';
 import type { Warehouse } from '@midmak/domain/contract/warehouses';
+import { getOrCreateStockLine, getUnreservedQuantity } from '@midmak/domain/rules/stockLines';
 
 const { shape } = routes.adjustStock.input;
 const schema = z.object({ quantity: typedQuantity.pipe(shape.quantity), note: shape.note });
@@ -28,6 +30,8 @@ interface AdjustmentSheetProps {
 
 export function AdjustmentSheet({ product, warehouse, reason, onClose }: AdjustmentSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { formatQuantity } = useFormatter();
+  const unreserved = getUnreservedQuantity(getOrCreateStockLine(product, warehouse.id, [warehouse]));
   const submitEdit = useSubmitFormEdit();
   const showOutcome = useEditFeedback();
   const form: AppForm<z.input<typeof schema>, z.output<typeof schema>> = useAppForm({
@@ -64,6 +68,7 @@ export function AdjustmentSheet({ product, warehouse, reason, onClose }: Adjustm
         name="quantity"
         label={t('productFields.quantity')}
         suffix={t(`unitAfterMany.${product.unit}`)}
+        hint={t('stock.availableQuantity', { quantity: formatQuantity(unreserved, product.unit) })}
       />
       {reason === 'received' ? (
         <FormTextField

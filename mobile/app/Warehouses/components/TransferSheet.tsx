@@ -70,7 +70,7 @@ export function TransferSheet({ product, warehouse, warehouses, onClose }: Trans
         name="quantity"
         label={t('productFields.quantity')}
         suffix={t(`unitAfterMany.${product.unit}`)}
-        hint={t('stock.transferable', { quantity: formatQuantity(unreserved, product.unit) })}
+        hint={t('stock.availableQuantity', { quantity: formatQuantity(unreserved, product.unit) })}
       />
     </Sheet>
   );
