@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '@/components/AppText';
-import { Section, SectionCard } from '@/components/Card';
+import { SectionCard } from '@/components/Card';
 import { FormPasswordField } from '@/components/form/FormFields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { MenuRow } from '@/components/MenuRow';
@@ -82,10 +81,10 @@ function DeletionForm({ balance }: DeletionCheck): ReactNode {
       submitButton={{ variant: 'danger', icon: 'trash-outline', label: t('deletion.confirm') }}
     >
       {balance !== ZERO_MONEY && <RemainingBalance balance={balance} />}
-      <Section icon="warning" title={t('deletion.irreversible')}>
-        <AppText color="secondary">{t('deletion.explanation')}</AppText>
+      <Notice tone="red" message={t('deletion.explanation')} />
+      <SectionCard>
         <FormPasswordField control={form.control} name="password" label={t('auth.password')} />
-      </Section>
+      </SectionCard>
     </FormScreen>
   );
 }

@@ -1,9 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { SectionCard } from '@/components/Card';
 import { FormTextField } from '@/components/form/FormFields';
 import { FormScreen } from '@/components/form/FormScreen';
+import { IconDisc } from '@/components/Icon';
+import { Column } from '@/components/Layout';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollBody } from '@/components/screen/ScrollBody';
 import { EmptyState } from '@/components/states/EmptyState';
@@ -13,7 +16,6 @@ import { useAppForm } from '@/hooks/form/useAppForm';
 import { isolateLtr } from '@/services/format';
 import { routes } from '@midmak/domain/contract/routes';
 import type { ScreenProps } from '../navigation/routes';
-import { AuthIntro } from './AuthIntro';
 import { EMAIL_INPUT } from './emailInput';
 
 const schema = routes.signUp.input.pick({ email: true });
@@ -54,10 +56,12 @@ export function RequestLinkScreen({ route }: ScreenProps<'SignUp' | 'ForgotPassw
   }
   return (
     <FormScreen title={title} form={form} submitButton={{ label: t('auth.sendLink') }}>
-      <AuthIntro
-        icon={route.name === 'SignUp' ? 'storefront-outline' : 'key-outline'}
-        message={t(`auth.${route.name}.explanation`)}
-      />
+      <Column gap={12} align="center">
+        <IconDisc name={route.name === 'SignUp' ? 'storefront-outline' : 'key-outline'} size={72} />
+        <AppText color="secondary" align="center">
+          {t(`auth.${route.name}.explanation`)}
+        </AppText>
+      </Column>
       <SectionCard>
         <FormTextField
           {...EMAIL_INPUT}

@@ -15,7 +15,6 @@ import { MIN_PASSWORD_LENGTH } from '@midmak/domain/contract/accounts';
 import { routes } from '@midmak/domain/contract/routes';
 import { ignoreLink, USED_TOKEN_KEY } from '../navigation/linking';
 import { LINK_PREFIX, SET_PASSWORD_PATH, type ScreenProps } from '../navigation/routes';
-import { AuthIntro } from './AuthIntro';
 
 const schema = routes.confirmPasswordReset.input.pick({ token: true, password: true });
 
@@ -46,11 +45,7 @@ export function SetPasswordScreen({ route, navigation }: ScreenProps<'SetPasswor
           : { label: t('auth.saveAndSignIn') }
       }
     >
-      {isTokenInvalid ? (
-        <Notice tone="red" message={t('errors.token_invalid')} />
-      ) : (
-        <AuthIntro icon="key-outline" message={t('auth.passwordExplanation')} />
-      )}
+      {isTokenInvalid && <Notice tone="red" message={t('errors.token_invalid')} />}
       <SectionCard>
         <FormPasswordField
           control={form.control}

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { BarChart } from '@/components/BarChart';
 import { Section } from '@/components/Card';
 import { Divider } from '@/components/Layout';
+import { Photo } from '@/components/media/Photo';
 import { MenuRow } from '@/components/MenuRow';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollBody } from '@/components/screen/ScrollBody';
@@ -13,7 +14,9 @@ import { Segments } from '@/components/Segments';
 import { EmptyState } from '@/components/states/EmptyState';
 import { Placeholder } from '@/components/states/Placeholder';
 import { SummaryLine } from '@/components/SummaryLine';
+import { usePhotoUri } from '@/hooks/queries/files';
 import { useSalesReport } from '@/hooks/queries/finance';
+import { useProduct } from '@/hooks/queries/products';
 import { useFormatter } from '@/hooks/useFormatter';
 import { formatNumber, formatSignedNumber, isolateLtr } from '@/services/format';
 import {
@@ -23,9 +26,6 @@ import {
   type SoldProduct,
 } from '@midmak/domain/contract/sales';
 import { getPercentChange } from '@midmak/domain/rules/sales';
-import { BestSellerRow } from './components/BestSellerRow';
-
-const URGENT_DAYS_OF_STOCK = 7;
 
 function Comparison({ current, previous }: SalesReport): ReactNode {
   const { t } = useTranslation();
@@ -57,10 +57,24 @@ function Comparison({ current, previous }: SalesReport): ReactNode {
   );
 }
 
+function SoldProductRow({ product, detail }: { product: SoldProduct; detail: string }): ReactNode {
+  const { getProductName } = useFormatter();
+  const { navigate } = useNavigation();
+  const { productId } = product;
+  const thumbnailUri = usePhotoUri(useProduct(productId).data?.photoIds[0], 'thumbnail');
+  return (
+    <MenuRow
+      leading={<Photo uri={thumbnailUri} size={40} />}
+      title={getProductName(product)}
+      detail={detail}
+      onPress={() => navigate('ProductStock', { productId })}
+    />
+  );
+}
+
 function Details({ daily, bestSellers, runningOut }: SalesReport): ReactNode {
   const { t } = useTranslation();
-  const { formatQuantity, formatCalendarDate, getProductName } = useFormatter();
-  const { navigate } = useNavigation();
+  const { formatMoney, formatQuantity, formatCalendarDate } = useFormatter();
 
   function describeStock({ availableQuantity, daysOfStock, unit }: SoldProduct): string {
     if (availableQuantity === 0) return t('products.status.out_of_stock');
@@ -82,20 +96,17 @@ function Details({ daily, bestSellers, runningOut }: SalesReport): ReactNode {
       </Section>
       <Section icon="trophy" title={t('sales.bestSellers')} gap={0}>
         {bestSellers.map((product) => (
-          <BestSellerRow key={product.productId} product={product} />
+          <SoldProductRow
+            key={product.productId}
+            product={product}
+            detail={`${formatMoney(product.amount)} · ${formatQuantity(product.soldQuantity, product.unit)}`}
+          />
         ))}
       </Section>
       {runningOut.length > 0 && (
         <Section icon="hourglass" title={t('sales.runningOut')} gap={0}>
           {runningOut.map((product) => (
-            <MenuRow
-              key={product.productId}
-              title={getProductName(product)}
-              icon="layers-outline"
-              tone={product.daysOfStock <= URGENT_DAYS_OF_STOCK ? 'amber' : 'blue'}
-              detail={describeStock(product)}
-              onPress={() => navigate('ProductStock', { productId: product.productId })}
-            />
+            <SoldProductRow key={product.productId} product={product} detail={describeStock(product)} />
           ))}
         </Section>
       )}

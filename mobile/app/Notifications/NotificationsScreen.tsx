@@ -37,7 +37,7 @@ function NotificationRow({
         <IconDisc name={icon} tone={getNotificationTone(notification.content)} />
         <Column grow gap={2}>
           <AppText variant={notification.isRead ? 'body' : 'label'}>{title}</AppText>
-          <AppText color="secondary" numberOfLines={2}>
+          <AppText color="secondary" direction="auto" numberOfLines={2}>
             {message}
           </AppText>
           <Row wrap justify="space-between">

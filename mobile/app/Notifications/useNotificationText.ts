@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/Icon';
 import type { Tone } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
-import { formatOrderNumber, isolateText } from '@/services/format';
+import { formatOrderNumber } from '@/services/format';
 import type { NotificationContent, NotificationKind } from '@midmak/domain/contract/notifications';
 
 export const KIND_ICONS: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
@@ -33,17 +33,17 @@ export function useNotificationText(): (content: NotificationContent) => { title
       case 'order_cancelled':
         return {
           title: t('notifications.orderCancelled', { number: formatOrderNumber(content.orderNumber) }),
-          message: isolateText(content.reason),
+          message: content.reason,
         };
       case 'low_stock':
-        return { title: t('notifications.lowStock'), message: isolateText(getProductName(content)) };
+        return { title: t('notifications.lowStock'), message: getProductName(content) };
       case 'review':
         return {
           title: t('notifications.review', { rating: content.stars }),
-          message: isolateText(getProductName(content)),
+          message: getProductName(content),
         };
       case 'ticket_reply':
-        return { title: t('notifications.ticketReply'), message: isolateText(content.subject) };
+        return { title: t('notifications.ticketReply'), message: content.subject };
       case 'withdrawal_result':
         return {
           title: t(content.isPaid ? 'notifications.withdrawalPaid' : 'notifications.withdrawalRejected'),

@@ -37,7 +37,13 @@ export function ReviewsScreen({ route, navigation }: ScreenProps<'Reviews'>): Re
           refresh: () => Promise.all([reviews.refresh(), summary.refresh()]),
         }}
         header={summary.data && summary.data.ratingCount > 0 && <RatingCard {...summary.data} />}
-        renderItem={(review) => <ReviewCard review={review} onPress={() => openReview(review)} />}
+        renderItem={(review) => (
+          <ReviewCard
+            review={review}
+            isProductHidden={Boolean(productId)}
+            onPress={() => openReview(review)}
+          />
+        )}
         empty={
           <EmptyState
             icon="star-outline"

@@ -35,7 +35,7 @@ function ToastCard({ tone, title, message, action }: ToastContent): ReactNode {
       <Column grow style={styles.text}>
         <AppText variant="label">{title}</AppText>
         {message ? (
-          <AppText variant="caption" color="secondary" numberOfLines={2}>
+          <AppText variant="caption" color="secondary" direction="auto" numberOfLines={2}>
             {message}
           </AppText>
         ) : null}

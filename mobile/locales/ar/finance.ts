@@ -11,7 +11,6 @@ export const finance = {
     type: { sale: 'بيع', commission: 'عمولة', refund: 'استرداد', withdrawal: 'سحب', adjustment: 'تسوية' },
     returnedCommission: 'عمولة مُعادة',
     releasesOn: 'يُتاح {{date}}',
-    releasedOn: 'أُتيح {{date}}',
     emptyTitle: 'لا توجد حركات بعد',
     emptyTypeTitle: 'لا توجد حركات من هذا النوع',
     emptyMessage: 'يُسجَّل مبلغ الطلب عند تسليمه.',

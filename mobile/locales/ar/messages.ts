@@ -16,7 +16,7 @@ export const messages = {
     addReply: 'إضافة رد',
     storeReply: 'ردّك',
     reply: 'الرد على المشتري',
-    replyHint: 'يظهر لجميع المشترين، ويمكن تعديله لاحقاً لا حذفه.',
+    replyHint: 'يظهر لجميع المشترين، ويمكن تعديله ولا يمكن حذفه.',
     postReply: 'نشر الرد',
     updateReply: 'حفظ التعديل',
     replied: 'تم نشر الرد',

@@ -24,7 +24,6 @@ export const account = {
       sent: 'If {{email}} has an account, a link is on its way.',
     },
     choosePassword: 'Choose a password',
-    passwordExplanation: 'You’ll use this password to sign in from now on.',
     saveAndSignIn: 'Save and sign in',
     requestNewLink: 'Get a new link',
     openInApp: 'Continue in the phone app',
@@ -51,9 +50,8 @@ export const account = {
   },
   deletion: {
     title: 'Delete account',
-    irreversible: 'This can’t be undone',
     explanation:
-      'All your products will be hidden. Your name, email, bank details and tickets will be erased. The marketplace keeps its records of orders and money.',
+      'This can’t be undone. All your products will be hidden. Your name, email, bank details and tickets will be erased. The marketplace keeps its records of orders and money.',
     remainingBalance: 'Your balance is {{amount}}. We’ll open a ticket for the marketplace to settle it.',
     confirm: 'Delete my account',
     done: 'Your account was deleted',

@@ -17,7 +17,6 @@ export const finance = {
     },
     returnedCommission: 'Commission returned',
     releasesOn: 'Available {{date}}',
-    releasedOn: 'Released {{date}}',
     emptyTitle: 'No entries yet',
     emptyTypeTitle: 'No entries of this type',
     emptyMessage: 'An order’s money is recorded when you deliver it.',

@@ -24,8 +24,10 @@ export const LedgerRow = memo(function LedgerRow({ entry }: { entry: LedgerEntry
   const { formatSignedMoney, formatDate, formatDateTime } = useFormatter();
   const { navigate } = useNavigation();
   const { orderId, withdrawalId } = entry;
-  const isHeld = isPositive(entry.amount) && entry.availableAt > entry.createdAt;
-  const isReleased = new Date(entry.availableAt) <= new Date();
+  const isHeld =
+    isPositive(entry.amount) &&
+    entry.availableAt > entry.createdAt &&
+    new Date(entry.availableAt) > new Date();
   const openRecord = (): void => (orderId ? navigate('OrderDetail', { orderId }) : navigate('Withdrawals'));
 
   return (
@@ -49,10 +51,8 @@ export const LedgerRow = memo(function LedgerRow({ entry }: { entry: LedgerEntry
               {formatDateTime(entry.createdAt)}
             </AppText>
             {isHeld && (
-              <AppText variant="caption" color={isReleased ? 'secondary' : 'amber'}>
-                {t(isReleased ? 'finance.releasedOn' : 'finance.releasesOn', {
-                  date: formatDate(entry.availableAt),
-                })}
+              <AppText variant="caption" color="amber">
+                {t('finance.releasesOn', { date: formatDate(entry.availableAt) })}
               </AppText>
             )}
           </Row>

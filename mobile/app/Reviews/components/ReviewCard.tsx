@@ -9,8 +9,14 @@ import { useFormatter } from '@/hooks/useFormatter';
 import type { Review } from '@midmak/domain/contract/reviews';
 import { Stars } from './Stars';
 
-/** With `onPress` it is a list row, which cuts long texts. */
-export function ReviewCard({ review, onPress }: { review: Review; onPress?: () => void }): ReactNode {
+interface ReviewCardProps {
+  review: Review;
+  /** Makes the card a list row, which cuts long texts. */
+  onPress?: () => void;
+  isProductHidden?: boolean;
+}
+
+export function ReviewCard({ review, onPress, isProductHidden }: ReviewCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, getProductName } = useFormatter();
   const lineLimit = onPress ? 3 : undefined;
@@ -32,9 +38,11 @@ export function ReviewCard({ review, onPress }: { review: Review; onPress?: () =
         </Column>
         {!review.readBySeller && <Badge tone="amber" label={t('reviews.unread')} />}
       </Row>
-      <AppText variant="captionStrong" color="secondary" direction="auto" numberOfLines={onPress && 1}>
-        {getProductName({ nameAr: review.productNameAr, nameEn: review.productNameEn })}
-      </AppText>
+      {!isProductHidden && (
+        <AppText variant="captionStrong" color="secondary" direction="auto" numberOfLines={onPress && 1}>
+          {getProductName({ nameAr: review.productNameAr, nameEn: review.productNameEn })}
+        </AppText>
+      )}
       {review.text ? (
         <AppText direction="auto" numberOfLines={lineLimit}>
           {review.text}
