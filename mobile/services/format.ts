@@ -51,8 +51,9 @@ export function createFormatter(t: TFunction, language: Language, currency: Curr
   const applyLocale = (time: Dayjs): Dayjs => time.locale(DAYJS_LOCALES[language]);
   const formatTimestamp = (timestamp: string, template: string): string =>
     applyLocale(getStoreTime(timestamp, currency)).format(template);
-  const formatSignedMoney = (amount: string): string =>
-    `${formatSignedNumber(amount)} ${t(`currency.${currency}`)}`;
+  // The no-break space keeps the currency on its amount's line.
+  const appendCurrency = (figure: string): string => `${figure}\u00A0${t(`currency.${currency}`)}`;
+  const formatSignedMoney = (amount: string): string => appendCurrency(formatSignedNumber(amount));
   const formatDateTime = (timestamp: string): string =>
     formatTimestamp(timestamp, t('common.dateTimeTemplate'));
 
@@ -60,9 +61,7 @@ export function createFormatter(t: TFunction, language: Language, currency: Curr
     formatSignedMoney,
     formatDateTime,
     formatMoney: (amount) =>
-      amount.startsWith('-')
-        ? formatSignedMoney(amount)
-        : `${formatNumber(amount)} ${t(`currency.${currency}`)}`,
+      amount.startsWith('-') ? formatSignedMoney(amount) : appendCurrency(formatNumber(amount)),
     formatQuantity: (quantity, unit) =>
       `${formatNumber(quantity)} ${t(quantity === 1 ? `unitAfterOne.${unit}` : `unitAfterMany.${unit}`)}`,
     formatDate: (timestamp) => formatTimestamp(timestamp, 'D MMM YYYY'),

@@ -10,22 +10,23 @@ const VARIANTS = [
   { name: 'light-390', colorScheme: 'light', viewport: PHONE_VIEWPORT, audit: auditAccessibility },
   { name: 'light-360', colorScheme: 'light', viewport: SMALL_VIEWPORT },
   { name: 'navy-360', colorScheme: 'dark', viewport: SMALL_VIEWPORT, audit: auditLayout },
+  { name: 'navy-large-text', colorScheme: 'dark', viewport: PHONE_VIEWPORT, textSize: '200%' },
+  // Last, because a screen that fits its height loses the scroll position.
   { name: 'navy-tablet', colorScheme: 'dark', viewport: { width: 1024, height: 1366 } },
-  { name: 'navy-large-text', colorScheme: 'dark', viewport: PHONE_VIEWPORT, prepare: doubleTextSize },
 ];
 
 /** Runs in the page, and does what the browser's text-size setting does. */
-function doubleTextSize() {
-  document.documentElement.style.fontSize = '200%';
+function setTextSize(textSize) {
+  document.documentElement.style.fontSize = textSize;
 }
 
 /** Saves every variant of what the page shows, and resolves with the problems that the audits find. */
 async function captureVariants(page, language, sceneName) {
   const problems = [];
-  for (const { name, colorScheme, viewport, audit, prepare } of VARIANTS) {
+  for (const { name, colorScheme, viewport, audit, textSize = '100%' } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
-    if (prepare) await page.evaluate(prepare);
+    await page.evaluate(setTextSize, textSize);
     await page.waitForTimeout(200);
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${language}-${name}/${sceneName}.png` });
     for (const problem of (await audit?.(page)) ?? []) problems.push(`${sceneName} (${name}): ${problem}`);

@@ -57,6 +57,6 @@ export function PlaceholderScreen({
 }
 
 const styles = StyleSheet.create({
-  toolbar: { gap: 4, paddingHorizontal: GUTTER, paddingTop: 12 },
+  toolbar: { gap: 4, paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 4 },
   footer: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 12, borderTopWidth: 1 },
 });
