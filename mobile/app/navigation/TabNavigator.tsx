@@ -4,9 +4,10 @@ import {
   useNavigationBuilder,
   type TabRouterOptions,
 } from '@react-navigation/native';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Column } from '@/components/Layout';
+import { useIsMirrorComplete } from '@/hooks/queries/mirrorQueries';
 import { MoreScreen } from '../Account/MoreScreen';
 import { FinanceScreen } from '../Finance/FinanceScreen';
 import { HomeScreen } from '../Home/HomeScreen';
@@ -15,11 +16,28 @@ import { ProductsScreen } from '../Products/ProductsScreen';
 import { BottomBar } from './BottomBar';
 import type { TabParams } from './routes';
 
-/** Mounts a tab when it is first opened, and then keeps it, with its filters and scroll position. */
-function TabScene({ isFocused, children }: PropsWithChildren<{ isFocused: boolean }>): ReactNode {
-  const [wasFocused, setWasFocused] = useState(isFocused);
-  if (isFocused && !wasFocused) setWasFocused(true);
-  if (!wasFocused) return null;
+/** The time between the background mounts of two tabs. */
+const PRELOAD_INTERVAL_MS = 400;
+
+interface TabSceneProps {
+  isFocused: boolean;
+  preloadDelayMs: number;
+}
+
+/** Mounts a tab before it is first opened, and then keeps it, with its filters and scroll position. */
+function TabScene({ isFocused, preloadDelayMs, children }: PropsWithChildren<TabSceneProps>): ReactNode {
+  const [isMounted, setIsMounted] = useState(isFocused);
+  const isMirrorComplete = useIsMirrorComplete();
+
+  useEffect(() => {
+    // Mounted lists would slow the first sync, after each page of which they render again.
+    if (!isMirrorComplete) return;
+    const timer = setTimeout(() => startTransition(() => setIsMounted(true)), preloadDelayMs);
+    return () => clearTimeout(timer);
+  }, [isMirrorComplete, preloadDelayMs]);
+
+  if (isFocused && !isMounted) setIsMounted(true);
+  if (!isMounted) return null;
   return (
     <View aria-hidden={!isFocused} style={[StyleSheet.absoluteFill, !isFocused && styles.hidden]}>
       {children}
@@ -37,7 +55,11 @@ function BottomTabs(props: PropsWithChildren<TabRouterOptions>): ReactNode {
     <NavigationContent>
       <Column grow>
         {state.routes.map((route, index) => (
-          <TabScene key={route.key} isFocused={index === state.index}>
+          <TabScene
+            key={route.key}
+            isFocused={index === state.index}
+            preloadDelayMs={Math.max(index, 1) * PRELOAD_INTERVAL_MS}
+          >
             {descriptors[route.key]?.render()}
           </TabScene>
         ))}
