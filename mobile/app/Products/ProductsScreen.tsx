@@ -66,7 +66,7 @@ export function ProductsScreen({ route, navigation }: TabProps<'Products'>): Rea
           {!isStoreEmpty && (
             <>
               <SearchField label={t('products.search')} onSearch={setQuery} />
-              <ProductFilters filters={{ view, warehouseId, category }} onChange={navigation.setParams} />
+              <ProductFilters filters={route.params} onChange={navigation.setParams} />
             </>
           )}
           <FirstSyncProgress loadedCount={totalCount} />

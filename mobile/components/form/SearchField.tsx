@@ -1,5 +1,5 @@
 import debounce from 'lodash.debounce';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { memo, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../IconButton';
 import { TextField } from './TextField';
@@ -8,7 +8,7 @@ const DEBOUNCE_MS = 150;
 const MAX_QUERY_LENGTH = 200;
 
 /** `onSearch` must keep its identity between renders. */
-export function SearchField({
+export const SearchField = memo(function SearchField({
   label,
   onSearch,
 }: {
@@ -49,4 +49,4 @@ export function SearchField({
       }
     />
   );
-}
+});

@@ -11,6 +11,9 @@ import { Placeholder } from '../states/Placeholder';
 import { Spinner } from '../states/Spinner';
 import { PullToRefresh } from './Refresh';
 
+/** FlashList's default on a phone. In a browser it would render twice as far. */
+const DRAW_DISTANCE = 250;
+
 type ListResource<Item> = Resource<Item[]> & Partial<PagedResource<Item>>;
 
 interface PagedListProps<Item> {
@@ -71,6 +74,7 @@ export function PagedList<Item extends { id: string }>({
       }
       ListFooterComponent={<ListFooter resource={resource} />}
       refreshControl={<PullToRefresh onRefresh={resource.refresh} />}
+      drawDistance={DRAW_DISTANCE}
       onEndReached={resource.loadMore}
       onEndReachedThreshold={1.5}
       // Otherwise a new first row would be added above the visible area.

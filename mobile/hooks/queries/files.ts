@@ -10,10 +10,11 @@ const SIGNED_URL_REFRESH_MS = 10 * 60_000;
 
 export function useLocalFileUri(fileId: string | undefined): string | undefined {
   const { fileStore } = useRuntime().services;
-  const queryFn =
-    fileId && isLocalFileId(fileId) ? (): Promise<string | null> => fileStore.getFileUri(fileId) : skipToken;
+  // Uploaded files share one idle query, so that a scrolling list creates none.
+  const localId = fileId && isLocalFileId(fileId) ? fileId : null;
+  const queryFn = localId ? (): Promise<string | null> => fileStore.getFileUri(localId) : skipToken;
   return (
-    useQuery({ queryKey: ['localFile', fileId], queryFn, staleTime: Infinity, gcTime: 0 }).data ?? undefined
+    useQuery({ queryKey: ['localFile', localId], queryFn, staleTime: Infinity, gcTime: 0 }).data ?? undefined
   );
 }
 

@@ -8,7 +8,7 @@ type ProductPages = InfiniteData<Page<LocalProduct>>;
 
 const PRODUCT_LISTS = { queryKey: [MIRROR_KEY, 'products', 'list'] };
 /** Saving, sending and confirming an edit follow each other within this time, and cause one read. */
-const REREAD_DELAY_MS = 60;
+const REREAD_DELAY_MS = 120;
 
 export function findListedProduct(queryClient: QueryClient, id: string): LocalProduct | undefined {
   const pages = queryClient

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/ChipRow';
 import { Column } from '@/components/Layout';
@@ -42,11 +42,11 @@ function MenuChip<Value>({ title, allLabel, options, value, onSelect }: MenuChip
   );
 }
 
-export function ProductFilters({
-  filters,
+export const ProductFilters = memo(function ProductFilters({
+  filters = {},
   onChange,
 }: {
-  filters: Filters;
+  filters: Filters | undefined;
   onChange: (changes: Filters) => void;
 }): ReactNode {
   const { t } = useTranslation();
@@ -80,4 +80,4 @@ export function ProductFilters({
       </ChipRow>
     </Column>
   );
-}
+});

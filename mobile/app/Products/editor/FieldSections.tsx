@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/Card';
 import { FormNumberField, FormPicker, FormTextField } from '@/components/form/FormFields';
@@ -8,7 +8,9 @@ import { LIMITS } from '@midmak/domain/contract/limits';
 import { CATEGORIES, UNITS } from '@midmak/domain/contract/products';
 import type { ProductForm } from './productForm';
 
-export function DetailsSection({ control }: Pick<ProductForm, 'control'>): ReactNode {
+export const DetailsSection = memo(function DetailsSection({
+  control,
+}: Pick<ProductForm, 'control'>): ReactNode {
   const { t } = useTranslation();
   const noChoice = { value: '', label: t('form.choose') };
   const optional = t('form.optional');
@@ -64,9 +66,9 @@ export function DetailsSection({ control }: Pick<ProductForm, 'control'>): React
       />
     </Section>
   );
-}
+});
 
-export function PriceSection({ control }: Pick<ProductForm, 'control'>): ReactNode {
+export const PriceSection = memo(function PriceSection({ control }: Pick<ProductForm, 'control'>): ReactNode {
   const { t } = useTranslation();
   const currency = t(`currency.${useStore().currency}`);
   return (
@@ -91,4 +93,4 @@ export function PriceSection({ control }: Pick<ProductForm, 'control'>): ReactNo
       />
     </Section>
   );
-}
+});

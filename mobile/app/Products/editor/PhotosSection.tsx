@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -54,7 +54,9 @@ function PhotoTile({ photoId, number, onRemove, onMakeFirst }: PhotoTileProps): 
   );
 }
 
-export function PhotosSection({ control }: Pick<ProductForm, 'control'>): ReactNode {
+export const PhotosSection = memo(function PhotosSection({
+  control,
+}: Pick<ProductForm, 'control'>): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const [isAdding, setIsAdding] = useState(false);
@@ -107,7 +109,7 @@ export function PhotosSection({ control }: Pick<ProductForm, 'control'>): ReactN
       )}
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   number: { position: 'absolute', top: 8, start: 8 },
