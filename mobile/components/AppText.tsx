@@ -60,6 +60,7 @@ export function AppText({
         styles[variant],
         getScalingStyle(TYPOGRAPHY[variant], maxFontSizeMultiplier),
         grow ? styles.grow : styles.shrink,
+        props.numberOfLines === 1 && styles.clipped,
         textStyle,
         style,
       ]}
@@ -71,4 +72,10 @@ export function AppText({
   );
 }
 
-const styles = StyleSheet.create({ ...TYPOGRAPHY, grow: { flex: 1 }, shrink: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  ...TYPOGRAPHY,
+  grow: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  // Truncated text is clipped at its box, and the dots under a final ي reach below the line.
+  clipped: { paddingBottom: 3, marginBottom: -3 },
+});
