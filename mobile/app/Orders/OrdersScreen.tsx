@@ -22,6 +22,8 @@ export function OrdersScreen({ route, navigation }: TabProps<'Orders'>): ReactNo
   const counts = useOpenOrderCounts();
   const { selectedIds, setSelectedIds, toggleId } = useSelection();
   const selection = status === 'new' ? selectedIds : null;
+  // The previous tab's rows stay until the new orders load, and must not be selectable.
+  const shownOrders = selection ? orders.data?.filter((order) => order.status === 'new') : orders.data;
   const openOrder = useCallback(
     (orderId: string) => navigation.navigate('OrderDetail', { orderId }),
     [navigation],
@@ -77,12 +79,12 @@ export function OrdersScreen({ route, navigation }: TabProps<'Orders'>): ReactNo
       }
       footer={
         selection && (
-          <AcceptSeveral orders={orders.data ?? []} selectedIds={selection} onSelect={setSelectedIds} />
+          <AcceptSeveral orders={shownOrders ?? []} selectedIds={selection} onSelect={setSelectedIds} />
         )
       }
     >
       <PagedList
-        resource={orders}
+        resource={{ ...orders, data: shownOrders }}
         scrollResetKey={`${status} ${query}`}
         renderItem={(order) => (
           <OrderRow

@@ -61,7 +61,12 @@ export function WarehouseDetailScreen({ route, navigation }: ScreenProps<'Wareho
               title={t('warehouses.noStockTitle')}
               message={t('warehouses.noStockMessage')}
             >
-              <Button compact label={t('products.add')} onPress={() => navigation.navigate('NewProduct')} />
+              <Button
+                compact
+                icon="add"
+                label={t('products.add')}
+                onPress={() => navigation.navigate('NewProduct')}
+              />
             </EmptyState>
           )
         }

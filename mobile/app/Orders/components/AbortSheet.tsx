@@ -67,11 +67,6 @@ export function AbortSheet({ orderId, expectedFrom, onClose }: AbortSheetProps):
         </>
       }
     >
-      <Suggestions
-        control={control}
-        name="reason"
-        suggestions={USUAL_REASONS.map((name) => t(`orders.abortReason.${name}`))}
-      />
       <FormTextField
         multiline
         minLineCount={2}
@@ -79,6 +74,11 @@ export function AbortSheet({ orderId, expectedFrom, onClose }: AbortSheetProps):
         name="reason"
         label={t('common.reason')}
         lengthLimit={LIMITS.reasonLength}
+      />
+      <Suggestions
+        control={control}
+        name="reason"
+        suggestions={USUAL_REASONS.map((name) => t(`orders.abortReason.${name}`))}
       />
     </Sheet>
   );

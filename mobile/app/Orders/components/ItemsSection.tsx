@@ -16,7 +16,7 @@ import { useProductsById } from '@/hooks/queries/products';
 import { useWarehouseName } from '@/hooks/queries/warehouses';
 import { useAction } from '@/hooks/useAction';
 import { useFormatter } from '@/hooks/useFormatter';
-import { formatNumber } from '@/services/format';
+import { formatNumber, isolateLtr } from '@/services/format';
 import type { OrderDetail, OrderItem } from '@midmak/domain/contract/orders';
 import type { ProductState } from '@midmak/domain/contract/products';
 import { multiplyMoney } from '@midmak/domain/rules/money';
@@ -64,6 +64,7 @@ function MoveItemButton({ item, itemIndex, product }: ItemProps): ReactNode {
       {isOpen && (
         <OptionSheet
           title={t('orders.fillFrom')}
+          subtitle={`${formatQuantity(item.qty, item.unit)} · ${isolateLtr(item.sku)}`}
           options={options}
           value={item.warehouseId}
           onSelect={move.run}

@@ -22,7 +22,7 @@ export function TotalsSection({ order }: { order: Order }): ReactNode {
         label={t('orders.total')}
         value={formatMoney(order.total)}
         variant="display"
-        color="gold"
+        color={isPayable ? 'gold' : 'secondary'}
       />
       {isPayable && (
         <Panel gap={4}>
