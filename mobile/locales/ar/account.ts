@@ -73,7 +73,7 @@ export const account = {
     version: 'مدماك، الإصدار {{version}}',
     signOut: 'تسجيل الخروج',
     signOutTitle: 'تسجيل الخروج؟',
-    signOutMessage: 'ستُمسح من هذا الجهاز بيانات المتجر وأي مسودات لم تُحفظ.',
+    signOutMessage: 'بيانات متجرك محفوظة في حسابك، وستُمسح المسودات التي لم تُحفظ.',
     unsyncedTitle_zero: 'لا تعديلات تنتظر المزامنة',
     unsyncedTitle_one: 'تعديل واحد لم يُزامَن',
     unsyncedTitle_two: 'تعديلان لم يُزامَنا',

@@ -73,7 +73,7 @@ export const account = {
     version: 'Midmak {{version}}',
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',
-    signOutMessage: 'The store’s data and any unsaved drafts will be removed from this device.',
+    signOutMessage: 'Your store’s data stays in your account. Unsaved drafts will be removed.',
     unsyncedTitle_one: '{{count}} edit has not synced',
     unsyncedTitle_other: '{{count}} edits have not synced',
     syncAndSignOut: 'Sync, then sign out',

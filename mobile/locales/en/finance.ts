@@ -29,7 +29,7 @@ export const finance = {
     title: 'Withdrawals',
     request: 'Request withdrawal',
     amount: 'Amount',
-    all: 'Withdraw all',
+    all: 'Full amount',
     minimumHint: 'At least {{minimum}}.',
     destination: 'Pay to',
     send: 'Send request',
