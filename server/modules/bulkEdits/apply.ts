@@ -1,3 +1,5 @@
+import { setImmediate as waitForNextTurn } from 'node:timers/promises';
+import { sql } from 'kysely';
 import type { BulkEdit } from '@midmak/domain/contract/bulkEdits';
 import { ApiError, requireRecord } from '@midmak/domain/contract/errors';
 import {
@@ -5,47 +7,35 @@ import {
   createAppliedRecord,
   createBulkEditRecord,
   invertProductEdit,
-  type ProductEdit,
 } from '@midmak/domain/rules/bulkEdits';
 import type { StoreTransaction } from '../../writes/storeWrite';
-import { saveProductChanges } from '../products/save';
+import { saveListingChanges } from '../products/save';
 import { claimUploads } from '../uploads/queries';
-import { getBulkEdit, getProductsByIds } from './queries';
+import { getBulkEdit, loadEditBatch, type EditBatch } from './queries';
 
-/** Adds each edit's outcome to `record`. Resolves with the edits that were saved. */
-async function saveEdits(
-  transaction: StoreTransaction,
-  edits: readonly ProductEdit[],
-  record: BulkEdit,
-): Promise<ProductEdit[]> {
-  const productIds = edits.map((edit) => edit.productId);
-  const products = await getProductsByIds(transaction, transaction.storeId, productIds);
+/** Saves the batch's edits, adds their outcomes to `record`, and stores the edits that would reverse them. */
+function saveBatch(transaction: StoreTransaction, { batchIndex, edits, products }: EditBatch, record: BulkEdit): void {
   const planned = edits.flatMap(
-    (edit, index) => addToBulkEdit(record, requireRecord(products[index]), () => edit) ?? [],
+    (edit) => addToBulkEdit(record, requireRecord(products.get(edit.productId)), () => edit) ?? [],
   );
-  const changes = planned.map(({ change }) => change);
-  // No bulk edit changes a quantity, so no movement carries this reason.
-  saveProductChanges(transaction, changes, { reason: 'counted' });
-  return planned.map(({ edit }) => edit);
+  saveListingChanges(transaction, planned.map(({ change }) => change));
+  const reverseEdits = planned.map(({ edit }) => invertProductEdit(edit));
+  transaction.sendStatement(sql`
+    update bulk_edit_batches set edits = ${JSON.stringify(reverseEdits)}
+    where bulk_edit_id = ${record.id} and batch_index = ${batchIndex}
+  `);
 }
 
-/** Saves the stored edits, and replaces them with the edits that would reverse what was saved. */
 async function saveStoredEdits(transaction: StoreTransaction, record: BulkEdit): Promise<void> {
   const { db } = transaction;
-  for (let batchIndex = 0; ; batchIndex += 1) {
-    const batchKey = { bulkEditId: record.id, batchIndex };
-    const batch = await db
-      .selectFrom('bulkEditBatches')
-      .select('edits')
-      .where((eb) => eb.and(batchKey))
-      .executeTakeFirst();
-    if (!batch) break;
-    const savedEdits = await saveEdits(transaction, batch.edits, record);
-    await db
-      .updateTable('bulkEditBatches')
-      .set('edits', JSON.stringify(savedEdits.map(invertProductEdit)))
-      .where((eb) => eb.and(batchKey))
-      .execute();
+  let nextBatch = await loadEditBatch(transaction, record.id, 0);
+  while (nextBatch) {
+    const batch: EditBatch = nextBatch;
+    // The next read is sent first, so that the database works while this batch is planned.
+    [nextBatch] = await Promise.all([
+      loadEditBatch(transaction, record.id, batch.batchIndex + 1),
+      waitForNextTurn().then(() => saveBatch(transaction, batch, record)),
+    ]);
   }
   await db
     .updateTable('bulkEdits')

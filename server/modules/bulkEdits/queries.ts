@@ -1,9 +1,11 @@
+import { sql } from 'kysely';
 import type { BulkAction, BulkEdit, BulkSelection } from '@midmak/domain/contract/bulkEdits';
 import { requireRecord } from '@midmak/domain/contract/errors';
 import type { Product } from '@midmak/domain/contract/products';
+import type { ProductEdit } from '@midmak/domain/rules/bulkEdits';
 import { splitIntoChunks } from '@midmak/domain/rules/collections';
 import type { Context } from '../../context';
-import { isAnyOf } from '../../db/expressions';
+import { isAnyOf, isInSubquery } from '../../db/expressions';
 import { ROWS_PER_BATCH } from '../../sheets/batchSize';
 import { listProducts } from '../products/list';
 import { mapProductRow, selectProducts } from '../products/queries';
@@ -17,8 +19,27 @@ export async function getBulkEdit(
   return requireRecord(await query.where('id', '=', id).executeTakeFirst());
 }
 
+export interface EditBatch {
+  batchIndex: number;
+  edits: ProductEdit[];
+  /** The edited products by id, deleted ones included. */
+  products: Map<string, Product>;
+}
+
+export async function loadEditBatch(context: Context, bulkEditId: string, batchIndex: number): Promise<EditBatch | undefined> {
+  const { db } = context;
+  const batchQuery = db.selectFrom('bulkEditBatches').where((eb) => eb.and({ bulkEditId, batchIndex }));
+  const productIds = batchQuery.select(sql`(json_array_elements(edits) ->> 'productId')::uuid`.as('id'));
+  const [batch, rows] = await Promise.all([
+    batchQuery.select('edits').executeTakeFirst(),
+    selectProducts(db).where(isInSubquery('id', productIds)).execute(),
+  ]);
+  const products = new Map(rows.map((row) => [row.id, mapProductRow(context, row)]));
+  return batch && { batchIndex, edits: batch.edits, products };
+}
+
 /** In the order of `ids`, deleted products included. An id that is not the store's is `not_found`. */
-export async function getProductsByIds(
+async function getProductsByIds(
   context: Context,
   storeId: string,
   ids: readonly string[],

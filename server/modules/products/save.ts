@@ -8,7 +8,7 @@ import { queueWebhook } from '../../jobs/webhooks';
 import { markChanged, type StoreTransaction } from '../../writes/storeWrite';
 import { createNotifications } from '../notifications/save';
 import { buildStockWrites, type MovementCause } from '../stock/statements';
-import { buildAvailabilityUpdate, buildProductUpsert, deriveAvailabilityRow } from './statements';
+import { buildAvailabilityUpdate, buildListingUpdate, buildProductUpsert, deriveAvailabilityRow } from './statements';
 
 const PRODUCT_IDS_PER_WEBHOOK = 2500;
 
@@ -65,4 +65,9 @@ export function saveStockChanges(
   saveChanges(transaction, changes, cause, (products) =>
     buildAvailabilityUpdate(transaction, products.map(deriveAvailabilityRow)),
   );
+}
+
+/** Saves changes of prices, photos and status. They alter no quantity, so no movement carries the reason. */
+export function saveListingChanges(transaction: StoreTransaction, changes: readonly ProductChange[]): void {
+  saveChanges(transaction, changes, { reason: 'counted' }, (products) => buildListingUpdate(transaction, products));
 }

@@ -14,6 +14,12 @@ import type { StoreTransaction } from '../../writes/storeWrite';
 type AvailabilityColumns = Pick<Products, 'displayStatus' | 'isLowStock' | 'availableQuantity'>;
 export type AvailabilityRow = AvailabilityColumns & { id: string };
 
+const AVAILABILITY_COLUMN_TYPES = {
+  displayStatus: 'product_display_status',
+  isLowStock: 'boolean',
+  availableQuantity: 'integer',
+};
+
 function deriveAvailabilityColumns(product: ProductStock): AvailabilityColumns {
   return {
     displayStatus: getDisplayStatus(product),
@@ -56,9 +62,7 @@ export function buildProductUpsert(
     status: 'product_status',
     skuKey: 'text',
     searchText: 'text',
-    displayStatus: 'product_display_status',
-    isLowStock: 'boolean',
-    availableQuantity: 'integer',
+    ...AVAILABILITY_COLUMN_TYPES,
   });
   return sql`
     insert into products (
@@ -77,19 +81,44 @@ export function buildProductUpsert(
   `;
 }
 
+/** With `any`, the only plan is a lookup for each row. An equality join may be planned to read all products. */
+const isSourceRow = sql`products.id = any(array[source.id])`;
+
 /** Updates only the columns that follow from the products' stock. */
 export function buildAvailabilityUpdate(
   transaction: StoreTransaction,
   rows: readonly AvailabilityRow[],
 ): RawBuilder<unknown> {
-  const columnsById = Object.fromEntries(rows.map(({ id, ...columns }) => [id, columns]));
   return sql`
     update products set
-      revision = ${transaction.store.revision},
-      (display_status, is_low_stock, available_quantity) = (
-        select * from jsonb_to_record(${JSON.stringify(columnsById)}::jsonb -> id::text)
-          as source("displayStatus" product_display_status, "isLowStock" boolean, "availableQuantity" integer)
-      )
-    where id = any(${Object.keys(columnsById)})
+      display_status = "displayStatus", is_low_stock = "isLowStock", available_quantity = "availableQuantity",
+      revision = ${transaction.store.revision}
+    from ${selectJsonRows(rows, { id: 'uuid', ...AVAILABILITY_COLUMN_TYPES })} where ${isSourceRow}
+  `;
+}
+
+/** Updates only the columns that a bulk edit can change. */
+export function buildListingUpdate(
+  transaction: StoreTransaction,
+  products: readonly ProductState[],
+): RawBuilder<unknown> {
+  const rows = products.map((product) => {
+    const { price, compareAtPrice, photoIds, status } = product;
+    return { price, compareAtPrice, photoIds, status, ...deriveAvailabilityRow(product) };
+  });
+  const source = selectJsonRows(rows, {
+    id: 'uuid',
+    price: 'numeric',
+    compareAtPrice: 'numeric',
+    photoIds: 'uuid[]',
+    status: 'product_status',
+    ...AVAILABILITY_COLUMN_TYPES,
+  });
+  return sql`
+    update products set
+      price = source.price, compare_at_price = "compareAtPrice", photo_ids = "photoIds", status = source.status,
+      display_status = "displayStatus", is_low_stock = "isLowStock", available_quantity = "availableQuantity",
+      revision = ${transaction.store.revision}, updated_at = ${transaction.now}
+    from ${source} where ${isSourceRow}
   `;
 }
