@@ -1,23 +1,33 @@
 import type pg from 'pg';
 import { classifyQueryError, DatabaseUnavailableError, isConnectionUnusable } from './pool';
+import { getRowMapper, type Row } from './rows';
 import { streamRows } from './streaming';
 
 export interface Connection {
-  query(text: string, values?: readonly unknown[]): Promise<pg.QueryResult>;
-  stream(text: string, values: readonly unknown[]): AsyncIterable<unknown>;
+  query(
+    text: string,
+    values?: readonly unknown[],
+  ): Promise<Pick<pg.QueryResult<Row>, 'command' | 'rowCount' | 'rows'>>;
+  stream(text: string, values: readonly unknown[]): AsyncIterable<Row>;
   /** Returns the connection to the pool, or closes it if `isBroken`. */
   release(isBroken?: boolean): void;
 }
 
-const statementNames = new Map<string, string>();
+const queryConfigs = new Map<string, pg.QueryArrayConfig>();
 
-function getStatementName(text: string): string {
-  let name = statementNames.get(text);
-  if (!name) {
-    name = `statement_${statementNames.size}`;
-    statementNames.set(text, name);
+function getQueryConfig(text: string): pg.QueryArrayConfig {
+  let config = queryConfigs.get(text);
+  if (!config) {
+    config = { name: `statement_${queryConfigs.size}`, text, rowMode: 'array' };
+    queryConfigs.set(text, config);
   }
-  return name;
+  return config;
+}
+
+/** Statements that are pipelined within one tick then leave in one system call. */
+function coalesceWrites({ connection: { stream } }: pg.PoolClient): void {
+  stream.cork();
+  process.nextTick(() => stream.uncork());
 }
 
 /**
@@ -39,7 +49,9 @@ export async function acquireConnection(pool: pg.Pool): Promise<Connection> {
     async query(text, values = []) {
       if (fatalError) throw fatalError;
       try {
-        return await client.query({ name: getStatementName(text), text }, [...values]);
+        coalesceWrites(client);
+        const { command, rowCount, fields, rows } = await client.query(getQueryConfig(text), [...values]);
+        return { command, rowCount, rows: rows.map(getRowMapper(fields)) };
       } catch (error) {
         throw classifyError(error);
       }
@@ -47,7 +59,7 @@ export async function acquireConnection(pool: pg.Pool): Promise<Connection> {
     async *stream(text, values) {
       if (fatalError) throw fatalError;
       try {
-        yield* streamRows(client, { name: getStatementName(text), text, values: [...values] });
+        yield* streamRows(client, { ...getQueryConfig(text), values: [...values] });
       } catch (error) {
         throw classifyError(error);
       }

@@ -6,6 +6,7 @@ import {
   PostgresQueryCompiler,
   type DatabaseConnection,
   type Driver,
+  type KyselyPlugin,
 } from 'kysely';
 import type { Connection } from './connection';
 import type { DB } from './schema.generated';
@@ -15,13 +16,19 @@ export type Database = Kysely<DB>;
 
 type DriverConnection = DatabaseConnection & Pick<Connection, 'release'>;
 
-const plugins = [new CamelCasePlugin()];
+const camelCasePlugin = new CamelCasePlugin();
+
+/** Rows arrive from the connection with camel-case keys, so only queries are converted. */
+const snakeCaseQueries: KyselyPlugin = {
+  transformQuery: (args) => camelCasePlugin.transformQuery(args),
+  transformResult: async ({ result }) => result,
+};
 
 function adaptConnection(connection: Connection): DriverConnection {
   return {
     async executeQuery({ sql, parameters }) {
       const { rows, rowCount } = await connection.query(sql, parameters);
-      return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
+      return { rows: rows as never[], numAffectedRows: BigInt(rowCount ?? 0) };
     },
     async *streamQuery({ sql, parameters }) {
       for await (const row of connection.stream(sql, parameters)) yield { rows: [row as never] };
@@ -46,7 +53,7 @@ export function createDatabase(connect: () => Promise<Connection>): Database {
     rollbackTransaction: rejectTransaction,
   };
   return new Kysely<DB>({
-    plugins,
+    plugins: [snakeCaseQueries],
     dialect: {
       createDriver: () => driver,
       createAdapter: () => new PostgresAdapter(),

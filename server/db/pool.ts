@@ -51,12 +51,19 @@ export function isConnectionUnusable(error: unknown): boolean {
   return !(error instanceof pg.DatabaseError) || UNUSABLE_CONNECTION_SQLSTATE.test(error.code ?? '');
 }
 
+/** A time in UTC, such as `2027-01-08 09:30:00.25+00`, needs no `Date`. PostgreSQL omits a fraction of zero. */
+function convertToIsoTime(text: string): string {
+  if (!text.endsWith('+00')) return new Date(text).toISOString();
+  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
+}
+
 /** Counters become numbers and times become ISO strings. Amounts stay strings. */
 function createTypeParsers(): pg.CustomTypesConfig {
   const parsers = new pg.TypeOverrides();
   parsers.setTypeParser(builtins.INT8, Number);
   parsers.setTypeParser(builtins.DATE, String);
-  parsers.setTypeParser(builtins.TIMESTAMPTZ, (text: string) => new Date(text).toISOString());
+  parsers.setTypeParser(builtins.TIMESTAMPTZ, convertToIsoTime);
   return parsers;
 }
 

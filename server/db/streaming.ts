@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 import type { Streamable } from 'kysely';
 import pg from 'pg';
+import { getRowMapper, type Row, type RowMapper } from './rows';
 
 const MAX_BUFFERED_ROWS = 500;
 
@@ -9,7 +10,7 @@ const MAX_BUFFERED_ROWS = 500;
  * Yields the rows of one statement as they arrive, and pauses the socket while the consumer is behind.
  * pg-cursor and pg-query-stream do not work on a pipelined connection.
  */
-export async function* streamRows(client: pg.PoolClient, config: pg.QueryConfig): AsyncGenerator<unknown> {
+export async function* streamRows(client: pg.PoolClient, config: pg.QueryArrayConfig): AsyncGenerator<Row> {
   const socket = client.connection.stream;
   const rows = new Readable({
     objectMode: true,
@@ -22,10 +23,12 @@ export async function* streamRows(client: pg.PoolClient, config: pg.QueryConfig)
       else rows.push(null);
       resolve();
     });
-    client.query(query).on('row', (row, result) => {
+    let mapRow: RowMapper | undefined;
+    client.query(query).on('row', (values, result) => {
       // pg also collects the rows of a query that has a callback or a timeout.
       result?.rows.pop();
-      if (!rows.destroyed && !rows.push(row)) socket.pause();
+      mapRow ??= getRowMapper(result?.fields ?? []);
+      if (!rows.destroyed && !rows.push(mapRow(values))) socket.pause();
     });
   });
   try {
@@ -41,8 +44,11 @@ export async function* streamRows(client: pg.PoolClient, config: pg.QueryConfig)
  * Reads a result of any size with one statement, and lets other requests run between batches.
  * In a transaction, await no other query before the last batch: it would wait behind this one.
  */
-export async function* streamBatches<Row>(query: Streamable<Row>, batchSize: number): AsyncGenerator<Row[]> {
-  let batch: Row[] = [];
+export async function* streamBatches<Item>(
+  query: Streamable<Item>,
+  batchSize: number,
+): AsyncGenerator<Item[]> {
+  let batch: Item[] = [];
   for await (const row of query.stream()) {
     if (batch.push(row) < batchSize) continue;
     yield batch;

@@ -14,11 +14,18 @@ import { claimUploads } from '../uploads/queries';
 import { getBulkEdit, loadEditBatch, type EditBatch } from './queries';
 
 /** Saves the batch's edits, adds their outcomes to `record`, and stores the edits that would reverse them. */
-function saveBatch(transaction: StoreTransaction, { batchIndex, edits, products }: EditBatch, record: BulkEdit): void {
+function saveBatch(
+  transaction: StoreTransaction,
+  { batchIndex, edits, products }: EditBatch,
+  record: BulkEdit,
+): void {
   const planned = edits.flatMap(
     (edit) => addToBulkEdit(record, requireRecord(products.get(edit.productId)), () => edit) ?? [],
   );
-  saveListingChanges(transaction, planned.map(({ change }) => change));
+  saveListingChanges(
+    transaction,
+    planned.map(({ change }) => change),
+  );
   const reverseEdits = planned.map(({ edit }) => invertProductEdit(edit));
   transaction.sendStatement(sql`
     update bulk_edit_batches set edits = ${JSON.stringify(reverseEdits)}

@@ -26,7 +26,11 @@ export interface EditBatch {
   products: Map<string, Product>;
 }
 
-export async function loadEditBatch(context: Context, bulkEditId: string, batchIndex: number): Promise<EditBatch | undefined> {
+export async function loadEditBatch(
+  context: Context,
+  bulkEditId: string,
+  batchIndex: number,
+): Promise<EditBatch | undefined> {
   const { db } = context;
   const batchQuery = db.selectFrom('bulkEditBatches').where((eb) => eb.and({ bulkEditId, batchIndex }));
   const productIds = batchQuery.select(sql`(json_array_elements(edits) ->> 'productId')::uuid`.as('id'));

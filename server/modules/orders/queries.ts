@@ -1,5 +1,4 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Order, OrderDetail, OrderFilter } from '@midmak/domain/contract/orders';
 import type { Page, PageInput } from '@midmak/domain/contract/route';
 import { buildUploadUrl } from '@midmak/domain/contract/urls';
@@ -21,37 +20,26 @@ function selectOrders(db: Database): SelectQueryBuilder<DB, 'orders', OrderRow> 
     .select(['subtotal', 'deliveryFee', 'commission', 'total', 'refundedAmount', 'createdAt', 'deliveredAt']);
 }
 
+/** The price is cast, because a numeric inside JSON would be parsed as a float. */
+const orderItems = sql<OrderDetail['items']>`(select coalesce(json_agg(item), '[]') from (
+  select order_id as "orderId", product_id as "productId", warehouse_id as "warehouseId",
+    warehouses.name as "warehouseName", name_snapshot as "nameSnapshot", name_en_snapshot as "nameEnSnapshot",
+    sku, unit, qty, unit_price::text as "unitPrice"
+  from order_items join warehouses on warehouses.id = warehouse_id
+  where order_id = orders.id order by item_index
+) as item)`;
+
+/** The enum lists the statuses in the order in which an order passes them. */
+const statusEvents = sql<OrderDetail['events']>`(select coalesce(json_agg(event), '[]') from (
+  select order_id as "orderId", from_status as "from", to_status as "to", by_uid as "byUid", reason,
+    ${formatTimestamp('at')} as at
+  from status_events where order_id = orders.id order by from_status
+) as event)`;
+
 export function selectOrderDetails(
   db: Database,
 ): SelectQueryBuilder<DB, 'orders', Omit<OrderDetail, 'proofPhotoUrl'>> {
-  return selectOrders(db).select((eb) => [
-    jsonArrayFrom(
-      eb
-        .selectFrom('orderItems')
-        .innerJoin('warehouses', 'warehouses.id', 'orderItems.warehouseId')
-        .select(['orderId', 'productId', 'warehouseId', 'warehouses.name as warehouseName'])
-        .select(['nameSnapshot', 'nameEnSnapshot', 'sku', 'unit', 'qty'])
-        // A numeric inside JSON would be parsed as a float.
-        .select((item) => item.cast<string>('unitPrice', 'text').as('unitPrice'))
-        .whereRef('orderId', '=', 'orders.id')
-        .orderBy('itemIndex'),
-    ).as('items'),
-    jsonArrayFrom(
-      eb
-        .selectFrom('statusEvents')
-        .select([
-          'orderId',
-          'fromStatus as from',
-          'toStatus as to',
-          'byUid',
-          'reason',
-          formatTimestamp('at').as('at'),
-        ])
-        .whereRef('orderId', '=', 'orders.id')
-        // The enum lists the statuses in the order in which an order passes them.
-        .orderBy('fromStatus'),
-    ).as('events'),
-  ]);
+  return selectOrders(db).select([orderItems.as('items'), statusEvents.as('events')]);
 }
 
 export function mapOrderRow<Row extends OrderRow>(

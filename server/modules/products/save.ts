@@ -8,7 +8,12 @@ import { queueWebhook } from '../../jobs/webhooks';
 import { markChanged, type StoreTransaction } from '../../writes/storeWrite';
 import { createNotifications } from '../notifications/save';
 import { buildStockWrites, type MovementCause } from '../stock/statements';
-import { buildAvailabilityUpdate, buildListingUpdate, buildProductUpsert, deriveAvailabilityRow } from './statements';
+import {
+  buildAvailabilityUpdate,
+  buildListingUpdate,
+  buildProductUpsert,
+  deriveAvailabilityRow,
+} from './statements';
 
 const PRODUCT_IDS_PER_WEBHOOK = 2500;
 
@@ -69,5 +74,7 @@ export function saveStockChanges(
 
 /** Saves changes of prices, photos and status. They alter no quantity, so no movement carries the reason. */
 export function saveListingChanges(transaction: StoreTransaction, changes: readonly ProductChange[]): void {
-  saveChanges(transaction, changes, { reason: 'counted' }, (products) => buildListingUpdate(transaction, products));
+  saveChanges(transaction, changes, { reason: 'counted' }, (products) =>
+    buildListingUpdate(transaction, products),
+  );
 }

@@ -71,3 +71,17 @@ test('a connection that is lost while the consumer is behind rejects', async () 
 
   await expect(collectValues(batches)).rejects.toBeInstanceOf(DatabaseUnavailableError);
 });
+
+test('column names become camel case, and keys inside JSON stay', async () => {
+  const { rows } = await sql`select '{"unit_price": 1}'::json as first_order_item`.execute(db);
+
+  expect(rows).toEqual([{ firstOrderItem: { unit_price: 1 } }]);
+});
+
+test.each([
+  ['2027-01-08 12:30:00+03', '2027-01-08T09:30:00.000Z'],
+  ['2027-01-08 09:30:00.25Z', '2027-01-08T09:30:00.250Z'],
+  ['2027-01-08 09:30:00.007999Z', '2027-01-08T09:30:00.007Z'],
+])('the time %s is read as %s', async (text, time) => {
+  expect((await sql`select ${text}::timestamptz as time`.execute(db)).rows).toEqual([{ time }]);
+});
