@@ -3,6 +3,7 @@ import { idField, moneySchema } from './fields';
 import { UNITS } from './products';
 import type { RouteTable } from './route';
 
+/** A period over 90 days needs a migration of the server's `product_sales_bounds`. */
 export const SALES_PERIODS = ['7', '30', '90'] as const;
 export type SalesPeriod = (typeof SALES_PERIODS)[number];
 

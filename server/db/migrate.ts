@@ -11,6 +11,7 @@ import { previewTables } from './migrations/previews';
 import { recoveryTables } from './migrations/recovery';
 import { salesBoundTables } from './migrations/salesBounds';
 import { searchTables } from './migrations/search';
+import { searchKeyFunction } from './migrations/searchKeys';
 
 /**
  * Applied in the order of their names. A released migration is never edited.
@@ -30,6 +31,7 @@ const MIGRATION_SCRIPTS: Record<string, string> = {
   '008_ledger_totals': ledgerTotalTables,
   '009_search': searchTables,
   '010_sales_bounds': salesBoundTables,
+  '011_search_keys': searchKeyFunction,
 };
 
 export async function getMigrations(): Promise<Record<string, Migration>> {
