@@ -42,6 +42,22 @@ test('an incorrect password shows its error at the field', async ({ app, seller 
   await expect(app.getField(app.t('auth.password'))).toHaveAttribute('aria-invalid', 'true');
 });
 
+test('a changed password keeps this device signed in', async ({ app, server, seller }) => {
+  const password = randomUUID();
+  await openScreen(app, seller, '/profile/password');
+  await fillFields(app, {
+    'profile.currentPassword': seller.credentials.password,
+    'auth.newPassword': password,
+  });
+  await pressButtons(app, 'common.save');
+  await expect(getAlert(app, app.t('profile.passwordChanged'))).toBeVisible();
+  await app.getTab('Finance').click();
+
+  await expect(app.getText(app.t('finance.emptyTitle'))).toBeVisible();
+  const { user } = await server.anonymous.callRoute('signIn', { ...seller.credentials, password });
+  expect(user.id).toBe(seller.user.id);
+});
+
 test('deleting the account names the remaining balance and signs out', async ({ app, server, seller }) => {
   await adjustBalance(seller, '42.50');
   await openScreen(app, seller, '/profile/delete');

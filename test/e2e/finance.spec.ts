@@ -5,6 +5,19 @@ import { adjustBalance, VALID_IBAN } from '../support/factories';
 import { expect, test } from './fixtures';
 import { downloadFile, fillFields, getAlert, getPrintedDocument, openScreen, pressButtons } from './steps';
 
+test('an IBAN is grouped as it is typed, and saved in its compact form', async ({ app, seller }) => {
+  await openScreen(app, seller, '/bank');
+  await fillFields(app, { 'bank.holder': 'مؤسسة البناء' });
+  const ibanField = app.getField(app.t('bank.iban'));
+  await ibanField.pressSequentially(VALID_IBAN.toLowerCase());
+  await expect(ibanField).toHaveValue('SA03 8000 0000 6080 1016 7519');
+  await expect(app.getText(app.t('bank.names.alrajhi'))).toBeVisible();
+  await pressButtons(app, 'common.save');
+
+  await expect(ibanField).toBeHidden();
+  expect(await seller.callRoute('getBankAccount')).toMatchObject({ iban: VALID_IBAN });
+});
+
 test('the statement has the same closing balance on screen, in XLSX and in print', async ({
   app,
   seller,

@@ -1,7 +1,7 @@
 import { createReview, orderProduct } from '../support/actions';
 import { createStockedProduct } from '../support/factories';
 import { expect, test } from './fixtures';
-import { getAlert } from './steps';
+import { getAlert, openScreen, pressButtons } from './steps';
 
 /** The Socket.IO packet with which the server accepts a connection. */
 const CONNECT_PACKET_PREFIX = '40';
@@ -29,4 +29,17 @@ test('a notification opens its record and is marked read', async ({ app, server,
 
   await expect(app.getAllByTestId('review')).toContainText(review.text);
   await expect.poll(() => seller.listAll('listNotifications')).toMatchObject([{ isRead: true }]);
+});
+
+test('a kind that is switched off raises no notification', async ({ app, seller }) => {
+  const product = await createStockedProduct(seller);
+  await openScreen(app, seller, '/notifications');
+  await pressButtons(app, 'notifications.settings');
+  const newOrderSwitch = app.getControl('switch', app.t('notifications.kind.new_order'));
+  await newOrderSwitch.click();
+  await expect.poll(() => seller.callRoute('getNotificationSettings')).toEqual({ mutedKinds: ['new_order'] });
+  await orderProduct(seller, product, 1);
+
+  await expect(newOrderSwitch).not.toBeChecked();
+  expect(await seller.listAll('listNotifications')).toEqual([]);
 });

@@ -49,6 +49,18 @@ test('rejecting an order requires a reason', async ({ app, seller }) => {
   expect(await readOrder(seller, order)).toMatchObject({ status: 'rejected' });
 });
 
+test('cancelling an accepted order releases its stock', async ({ app, seller }) => {
+  const product = await createStockedProduct(seller);
+  const order = await orderProduct(seller, product, 30, 'accepted');
+  await openScreen(app, seller, `/orders/${order.id}`);
+  await pressButtons(app, 'orders.action.cancelled');
+  await app.getControl('radio', app.t('orders.abortReason.buyerAsked')).click();
+  await pressButtons(app, 'orders.action.cancelled');
+
+  await expect(app.getAllByTestId('order-summary')).toContainText(app.t('orders.status.cancelled'));
+  expect(await readStockLine(seller, product)).toMatchObject({ quantity: 100, reserved: 0 });
+});
+
 test('moving an item to another warehouse ends its shortage', async ({ app, page, seller }) => {
   const { small, large, product } = await createSplitStock(seller);
   const order = await placeOrder(seller, [{ productId: product.id, qty: 30, warehouseId: small.id }]);
@@ -76,6 +88,19 @@ test('accepting several orders gives scarce stock to the oldest', async ({ app, 
   ]);
   expect(await readOrder(seller, olderOrder)).toMatchObject({ status: 'accepted' });
   expect(await readOrder(seller, newerOrder)).toMatchObject({ status: 'new' });
+});
+
+test('orders are found by buyer and by number', async ({ app, seller }) => {
+  const items = [{ productId: (await createStockedProduct(seller)).id, qty: 1 }];
+  await placeOrder(seller, items, { buyerName: 'أحمد' });
+  const { number } = await placeOrder(seller, items, { buyerName: 'خالد' });
+  const rows = await openOrders(app, seller);
+
+  await fillFields(app, { 'orders.search': 'احمد' });
+  await expect(rows).toHaveText([/أحمد/]);
+
+  await fillFields(app, { 'orders.search': `#${number}` });
+  await expect(rows).toHaveText([/خالد/]);
 });
 
 test('scrolling loads the next page of orders', async ({ app, page, seller }) => {

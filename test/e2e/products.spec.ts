@@ -24,6 +24,34 @@ test('saving a description keeps the 70 left by a shipment made meanwhile', asyn
     .toMatchObject({ description: 'مقاوم للأملاح', totalQuantity: 70 });
 });
 
+test('a product is hidden and shown again', async ({ app, seller }) => {
+  const product = await openEditor(app, seller);
+
+  await pressButtons(app, 'products.hide');
+  await expect(app.getText(app.t('products.hiddenHint'))).toBeVisible();
+  await expect.poll(() => readProduct(seller, product)).toMatchObject({ status: 'hidden' });
+
+  await pressButtons(app, 'products.show');
+  await expect(app.getControl('switch', app.t('products.publish'))).toBeChecked();
+  await expect.poll(() => readProduct(seller, product)).toMatchObject({ status: 'published' });
+});
+
+test('a duplicate is a draft with the same photos and no stock', async ({ app, seller }) => {
+  const original = await openEditor(app, seller);
+  await pressButtons(app, 'products.duplicate');
+  await expect(app.getText(app.t('products.copyHint'))).toBeVisible();
+  await fillFields(app, { 'productFields.sku': 'CEM-25' });
+  await pressButtons(app, 'common.save');
+
+  await expect(app.getAllByTestId('product-row')).toHaveCount(2);
+  await expect
+    .poll(() => seller.listAll('listProducts'))
+    .toMatchObject([
+      { sku: 'CEM-25', status: 'draft', totalQuantity: 0, photoIds: original.photoIds },
+      original,
+    ]);
+});
+
 test('deleting a product names its stock first', async ({ app, page, seller }) => {
   await openEditor(app, seller);
   await pressButtons(app, 'products.delete');
