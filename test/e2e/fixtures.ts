@@ -2,7 +2,6 @@ import { test as base, expect } from '@playwright/test';
 import { createAppPage } from '../support/appPage';
 import { WEB_APP_DIRECTORY } from '../support/browser';
 import { createSeller } from '../support/factories';
-import { startTestServer } from '../support/server';
 
 /** Chromium itself logs these for a 4xx response or a dropped connection, which tests cause on purpose. */
 const NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
@@ -13,6 +12,8 @@ export const test = base.extend({
   workerServer: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern
     async ({}, use) => {
+      // The process that lists the tests also loads this file, and needs no server.
+      const { startTestServer } = await import('../support/server');
       const server = await startTestServer({ webAppDirectory: WEB_APP_DIRECTORY });
       await use(server);
       await server.stop();

@@ -1,5 +1,6 @@
 import { execSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -32,7 +33,8 @@ export function getLaunchOptions() {
 
 /** Exports the release browser app to WEB_APP_DIRECTORY. */
 export function buildWebApp() {
-  execSync('npm run build', {
+  // Metro's default leaves one core idle, so on two cores it would use one.
+  execSync(`npm run build -- --max-workers ${Math.min(availableParallelism(), 4)}`, {
     cwd: MOBILE_DIRECTORY,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
