@@ -4,6 +4,10 @@ module.exports = {
   testMatch: ['**/*.test.ts'],
   extensionsToTreatAsEsm: ['.ts'],
   transform: { '\\.ts$': '@swc/jest' },
+  testEnvironment: '<rootDir>/test/support/jest/environment.js',
+  setupFilesAfterEnv: ['<rootDir>/test/support/jest/sharedModules.ts'],
+  globalSetup: '<rootDir>/test/support/jest/createTemplate.js',
+  globalTeardown: '<rootDir>/test/support/jest/dropTemplate.js',
   testTimeout: 60_000,
   // Each worker's server takes up to ten of PostgreSQL's default hundred connections.
   maxWorkers: Math.min(require('node:os').availableParallelism(), 4),

@@ -1,15 +1,16 @@
 import * as fileSystem from 'node:fs/promises';
 import { jest } from '@jest/globals';
 import { createImage, createSeller } from '../support/factories';
+import { startTestServer } from '../support/server';
 
 const writeFile = jest.fn(fileSystem.writeFile);
 jest.unstable_mockModule('node:fs/promises', () => ({ ...fileSystem, writeFile }));
 jest.resetModules();
-const { startTestServer } = await import('../support/server');
+const { createDiskFileStore } = await import('@midmak/server/adapters/diskFileStore');
 
 let server, seller;
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startTestServer({ createFileStore: createDiskFileStore });
   server.context.logger.silent = true;
   seller = await createSeller(server);
 });

@@ -12,11 +12,11 @@ export async function runSql(databaseUrl, text, values = []) {
   }
 }
 
-/** Creates an empty database beside the one that DATABASE_URL names. */
-export async function createScratchDatabase() {
+/** Creates a database beside the one that DATABASE_URL names: a copy of `templateName`, or an empty one. */
+export async function createScratchDatabase(templateName = 'template0') {
   const name = `midmak_test_${randomBytes(6).toString('hex')}`;
   const adminUrl = replaceDatabaseName(readDatabaseUrl(), 'postgres');
-  await runSql(adminUrl, `create database ${name} encoding 'UTF8' template template0`);
+  await runSql(adminUrl, `create database ${name} encoding 'UTF8' template ${templateName}`);
   return {
     name,
     url: replaceDatabaseName(adminUrl, name),
