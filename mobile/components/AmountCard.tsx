@@ -45,7 +45,7 @@ export function AmountCard({
           <AppText
             variant={isMain && !isLong ? 'display' : 'figure'}
             color={isNegative(amount) ? 'red' : positiveColor}
-            maxFontSizeMultiplier={isMain || isLong ? 1.2 : MAX_FIGURE_TEXT_SCALE}
+            maxFontSizeMultiplier={isMain || isLong ? 1.1 : MAX_FIGURE_TEXT_SCALE}
           >
             {formatMoney(amount)}
           </AppText>

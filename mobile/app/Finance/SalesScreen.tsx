@@ -27,6 +27,9 @@ import {
 } from '@midmak/domain/contract/sales';
 import { getPercentChange } from '@midmak/domain/rules/sales';
 
+/** Stock that lasts longer is not listed as running out. */
+const MAX_DAYS_OF_STOCK = 90;
+
 function Comparison({ current, previous }: SalesReport): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
@@ -75,6 +78,7 @@ function SoldProductRow({ product, detail }: { product: SoldProduct; detail: str
 function Details({ daily, bestSellers, runningOut }: SalesReport): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatQuantity, formatCalendarDate } = useFormatter();
+  const scarceProducts = runningOut.filter(({ daysOfStock }) => daysOfStock <= MAX_DAYS_OF_STOCK);
 
   function describeStock({ availableQuantity, daysOfStock, unit }: SoldProduct): string {
     if (availableQuantity === 0) return t('products.status.out_of_stock');
@@ -103,9 +107,9 @@ function Details({ daily, bestSellers, runningOut }: SalesReport): ReactNode {
           />
         ))}
       </Section>
-      {runningOut.length > 0 && (
+      {scarceProducts.length > 0 && (
         <Section icon="hourglass" title={t('sales.runningOut')} gap={0}>
-          {runningOut.map((product) => (
+          {scarceProducts.map((product) => (
             <SoldProductRow key={product.productId} product={product} detail={describeStock(product)} />
           ))}
         </Section>

@@ -28,7 +28,7 @@ export const finance = {
     destination: 'التحويل إلى',
     send: 'إرسال الطلب',
     sent: 'تم إرسال طلب السحب',
-    track: 'متابعة طلب السحب',
+    track: 'عرض حالة الطلب',
     seeUpcoming: 'عرض ما يُتاح قريباً',
     rejectionReason: 'سبب الرفض: {{reason}}',
     status: { requested: 'قيد المراجعة', processing: 'قيد التحويل', paid: 'تم التحويل', rejected: 'مرفوض' },

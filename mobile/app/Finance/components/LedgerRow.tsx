@@ -37,7 +37,11 @@ export const LedgerRow = memo(function LedgerRow({ entry }: { entry: LedgerEntry
         <Column grow gap={2}>
           <Row wrap gap={4} justify="space-between">
             <AppText variant="label">{describeEntry(t, entry)}</AppText>
-            <AppText variant="label" color={isPositive(entry.amount) ? 'green' : 'text'}>
+            <AppText
+              variant="label"
+              color={isPositive(entry.amount) ? 'green' : 'text'}
+              maxFontSizeMultiplier={1.75}
+            >
               {formatSignedMoney(entry.amount)}
             </AppText>
           </Row>
