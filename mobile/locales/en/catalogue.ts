@@ -69,7 +69,7 @@ export const catalogue = {
     deleteTitle: 'Delete “{{name}}”?',
     deleteMessage: 'Past orders keep their details. This can’t be undone.',
     deleteWithStock:
-      'Its stock of {{quantity}} is set to zero. Past orders keep their details. This can’t be undone.',
+      'Its stock of {{quantity}} will be set to zero. Past orders keep their details. This can’t be undone.',
     deleted: 'Product deleted',
     cannotDelete: 'This product can’t be deleted',
     openOrdersHint: 'It has open orders. You can hide it now, and delete it once they are finished.',
@@ -96,7 +96,7 @@ export const catalogue = {
     noStockMessage: 'Open a product and give it a quantity in this warehouse.',
     delete: 'Delete warehouse',
     deleteTitle: 'Delete “{{name}}”?',
-    deleteMessage: 'Its products are unlinked from it. Past orders and movements keep its name.',
+    deleteMessage: 'Its products will be unlinked. Past orders and movements keep its name.',
     deleted: 'Warehouse deleted',
     cannotDelete: 'This warehouse can’t be deleted',
     notEmpty:
@@ -105,7 +105,7 @@ export const catalogue = {
   stock: {
     title: 'Stock',
     onHand: 'On hand',
-    available: 'Available to sell',
+    available: 'Available',
     reserved: 'Reserved {{number}}',
     low: 'Low',
     increase: 'Increase {{name}}',

@@ -71,7 +71,7 @@ export const orders = {
     abortHint: 'This can’t be undone.',
     abortReason: {
       noStock: 'Not in stock',
-      outOfArea: 'Outside our delivery area',
+      outOfArea: 'Outside our area',
       buyerAsked: 'The buyer asked',
     },
   },

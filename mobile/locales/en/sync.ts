@@ -23,8 +23,9 @@ export const sync = {
     fix: 'Fix',
     discard: 'Discard',
     discardTitle: 'Discard this edit?',
-    discardMessage: 'It is removed from this device and not sent.',
-    discardProductMessage: 'The new product is removed from this device, with its photos and later edits.',
+    discardMessage: 'It will be removed from this device and not sent.',
+    discardProductMessage:
+      'The new product will be removed from this device, with its photos and later edits.',
     discardSentMessage:
       'It was sent but not confirmed, so it may already be saved. Check the product after the next sync before you enter it again.',
     emptyTitle: 'Everything is synced',

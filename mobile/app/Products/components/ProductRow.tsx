@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/Layout';
 import { Photo } from '@/components/media/Photo';
 import { ProductStatusBadge, SyncBadge } from '@/components/ProductBadges';
 import { SelectionMark } from '@/components/Selection';
+import { useAppearance } from '@/context/AppearanceContext';
 import { usePhotoUri } from '@/hooks/queries/files';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { LocalProduct } from '@/services/offline/edits';
@@ -28,6 +29,7 @@ export const ProductRow = memo(function ProductRow({
 }: ProductRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatQuantity, getProductName } = useFormatter();
+  const { colors } = useAppearance();
   const thumbnailUri = usePhotoUri(product.photoIds[0], 'thumbnail');
   const stockColor = isLowStock(product) ? 'amber' : 'secondary';
   const isRated = product.ratingCount > 0;
@@ -40,8 +42,12 @@ export const ProductRow = memo(function ProductRow({
       onLongPress={() => onLongPress(product.id)}
     >
       <Row gap={12}>
-        <SelectionMark isSelected={isSelected} />
         <Photo uri={thumbnailUri} size={60} />
+        {isSelected !== undefined && (
+          <Column style={[styles.mark, { backgroundColor: colors.card }]}>
+            <SelectionMark isSelected={isSelected} />
+          </Column>
+        )}
         <Column grow gap={2}>
           <AppText variant="label" direction="auto" numberOfLines={2}>
             {getProductName(product)}
@@ -88,4 +94,7 @@ export const ProductRow = memo(function ProductRow({
   );
 });
 
-const styles = StyleSheet.create({ sku: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  mark: { position: 'absolute', top: -4, start: -4, borderRadius: 12 },
+  sku: { flexGrow: 1 },
+});

@@ -43,7 +43,7 @@ function LineFields({ form, warehouse, line }: LineFieldsProps): ReactNode {
   return (
     <Panel>
       <Row wrap>
-        <AppText grow variant="label" color="accent" direction="auto">
+        <AppText grow variant="subtitle" direction="auto">
           {warehouse.name}
         </AppText>
         {!warehouse.active && <Badge tone="grey" label={t('warehouses.inactive')} />}
@@ -53,7 +53,7 @@ function LineFields({ form, warehouse, line }: LineFieldsProps): ReactNode {
         {isLinked && (
           <IconButton
             variant="muted"
-            icon="unlink-outline"
+            icon="close-circle-outline"
             label={t('products.unlink', { name: warehouse.name })}
             onPress={unlinkWarehouse}
           />
