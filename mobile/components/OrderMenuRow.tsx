@@ -12,7 +12,7 @@ export function OrderMenuRow({ order, onPress }: { order: Order; onPress: () => 
     <MenuRow
       icon="receipt-outline"
       title={t('orders.titleWithNumber', { number: formatOrderNumber(order.number) })}
-      detail={`${isolateText(order.buyerName)} · ${formatMoney(order.total)}`}
+      detail={`${formatMoney(order.total)} · ${isolateText(order.buyerName)}`}
       onPress={onPress}
     />
   );

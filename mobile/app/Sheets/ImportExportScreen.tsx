@@ -31,10 +31,10 @@ export function ImportExportScreen({ navigation }: ScreenProps<'ImportExport'>):
     <Screen
       title={t('sheets.title')}
       subtitle={'sheet' in state ? state.sheet.document.name : undefined}
-      toolbar={<Stepper step={state.step} />}
       footer={<ImportFooter flow={flow} />}
     >
       <ScrollBody key={state.step}>
+        <Stepper step={state.step} />
         {state.step === 'file' && (
           <FileStep
             rejection={state.rejection}

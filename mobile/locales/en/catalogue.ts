@@ -62,7 +62,7 @@ export const catalogue = {
     draftHint: 'Kept as a draft that only you see.',
     hide: 'Hide',
     show: 'Show',
-    hiddenHint: 'Hidden from buyers. It stays hidden until you choose Show.',
+    hiddenHint: 'Hidden from buyers until you choose Show.',
     duplicate: 'Duplicate',
     copyHint: 'This is a copy. Give it its own name, SKU and quantities.',
     delete: 'Delete product',
