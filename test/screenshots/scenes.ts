@@ -46,6 +46,11 @@ function holdScrollOffset(offset) {
   addEventListener('resize', () => clearInterval(timer));
 }
 
+/** Runs in the page, whose browser is launched to grant every request. */
+function denyCamera() {
+  navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('Permission denied'));
+}
+
 function scrollDown({ page }, distance) {
   return () => page.evaluate(holdScrollOffset, distance);
 }
@@ -86,12 +91,12 @@ export function listFormScenes(
   ];
   const stockPath = `/products/${product.id}/stock`;
 
-  async function chooseSheet() {
+  async function chooseSheet(content = SHEET_CSV) {
     const fileChooser = page.waitForEvent('filechooser');
     await app.getButton(t('sheets.chooseFile')).click();
     await (
       await fileChooser
-    ).setFiles({ name: 'prices.csv', mimeType: 'text/csv', buffer: Buffer.from(SHEET_CSV) });
+    ).setFiles({ name: 'prices.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
   }
 
   return [
@@ -109,15 +114,24 @@ export function listFormScenes(
     ['product-copy', `/products/new?copyOf=${product.id}`],
     ['product-open-orders', `/products/${product.id}`, t('products.delete')],
     ['product-new', '/products/new'],
+    [
+      'camera-denied',
+      '/products/new',
+      () => page.evaluate(denyCamera),
+      () => app.getText(t('media.addPhoto')).click(),
+      t('media.takePhoto'),
+    ],
     ['product-errors', '/products/new', t('common.save')],
     ['product-delete', `/products/${draftProductId}`, t('products.delete')],
     ['product-reviews', `/reviews?productId=${product.id}`],
     ['warehouse-filter', '/products', t('warehouses.warehouse')],
+    ['category-filter', '/products', t('productFields.category')],
     ['bulk-select', '/products', ...selectAll],
     ['bulk-price', '/products', ...selectAll, t('bulk.prices')],
     ['bulk-preview', '/products?category=steel', ...previewPrices],
     ['bulk-confirm', '/products?category=steel', ...previewPrices, t('common.apply')],
     ['import', '/sheets'],
+    ['import-rejected', '/sheets', () => chooseSheet('%PDF-1.7')],
     ['import-columns', '/sheets', chooseSheet],
     ['import-columns-end', '/sheets', chooseSheet, scrollToEnd(app)],
     ['import-leave', '/sheets', chooseSheet, t('common.preview'), t('common.back')],

@@ -4,7 +4,13 @@ import { seedDemoStore } from '@midmak/dev/demo/seedDemoStore';
 import { ApiError } from '@midmak/domain/contract/errors';
 import { expect, test } from '../e2e/fixtures';
 import { chooseLibraryPhoto, fillFields } from '../e2e/steps';
-import { createFundedSeller, createTicket, orderProduct, requestWithdrawal } from '../support/actions';
+import {
+  createFundedSeller,
+  createTicket,
+  orderProduct,
+  requestWithdrawal,
+  updateProduct,
+} from '../support/actions';
 import { createAppPage } from '../support/appPage';
 import { createTestClient } from '../support/client';
 import { createProduct, createStockedProduct, createUser, createWarehouse } from '../support/factories';
@@ -153,6 +159,21 @@ test('queued, rejected and conflicting edits', async ({ app, seller, language })
   );
 
   expect(problems).toEqual([]);
+});
+
+test('a field that was changed on both sides', async ({ app, seller, language }) => {
+  const product = await createStockedProduct(seller);
+  await signInWithSystemAppearance(app, seller.credentials);
+  const scene = [
+    'field-conflict',
+    `/products/${product.id}`,
+    () => fillFields(app, { 'productFields.price': '16' }),
+    () => updateProduct(seller, product, { price: '18.00' }),
+    app.t('common.save'),
+    () => app.page.getByRole('dialog').waitFor(),
+  ];
+
+  expect(await captureScenes(app, language, 'sync', [scene])).toEqual([]);
 });
 
 test('field errors, notices and toasts', async ({ app, server, language }) => {
