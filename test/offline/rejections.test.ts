@@ -226,6 +226,20 @@ describe('a rejected new product', () => {
   });
 });
 
+test("a rejected write-off leaves the server's quantity in view", async () => {
+  const { phone, seller, product } = await openStore(server);
+  await phone.disconnect();
+  await adjustStock(phone, product, -80);
+  await orderProduct(seller, product, 30, 'shipped');
+
+  await phone.reconnect();
+
+  expect(await phone.readProduct(product)).toMatchObject({
+    syncState: 'failed',
+    stockLines: [{ quantity: 70 }],
+  });
+});
+
 test('an edit of a product that was deleted elsewhere stays in view', async () => {
   const { phone, seller, product } = await openStore(server);
   await phone.disconnect();

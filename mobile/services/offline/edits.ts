@@ -53,7 +53,7 @@ export function getProductUpdate(edit: Edit): ProductUpdate | null {
 
 function applyEntry(
   product: LocalProduct | null,
-  { edit, sequence }: OutboxEntry,
+  { edit, sequence, error }: OutboxEntry,
   warehouses: readonly WarehouseState[],
 ): LocalProduct | null {
   if (!product) {
@@ -65,7 +65,9 @@ function applyEntry(
       ratingCount: 0,
     };
   }
-  if (edit.route === 'adjustStock') return applyStockAdjustment(product, edit.input, warehouses);
+  // A rejected difference would show a quantity that she never typed and the server never had.
+  if (edit.route === 'adjustStock')
+    return error ? product : applyStockAdjustment(product, edit.input, warehouses);
   const update = getProductUpdate(edit);
   return update ? applyProductUpdate(product, update, warehouses) : product;
 }
