@@ -14,6 +14,7 @@ import { buildTransition } from '../support/actions';
 import { createTestClient } from '../support/client';
 import { createScratchDatabase } from '../support/database';
 
+const SEED_TIMEOUT_MS = 180_000;
 const NETWORK = {
   listenAddress: '127.0.0.1',
   publicHostname: 'localhost',
@@ -54,7 +55,7 @@ describe.each(['server', 'fake'])('the demo store on the %s', (backendName) => {
     servers = await startDevServers({ databaseUrl: database?.url ?? null, dataDirectory, network: NETWORK });
     anonymous = createTestClient(`${servers.apiOrigin}/api`);
     seller = await signIn(SELLER_LOGIN);
-  });
+  }, SEED_TIMEOUT_MS);
 
   afterAll(async () => {
     await servers?.close();
