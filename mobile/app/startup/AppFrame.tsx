@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useMemo, type ComponentProps, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DefaultTheme, PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { DirectionView } from '@/components/DirectionView';
 import type { IconName } from '@/components/Icon';
 import { Column } from '@/components/Layout';
 import { DialogHost } from '@/components/overlays/DialogHost';
+import { useHasOverlay } from '@/components/overlays/OverlayBackground';
 import { ToastHost } from '@/components/overlays/ToastHost';
 import { MAX_CONTENT_WIDTH, type Theme } from '@/constants/theme';
 import { AppearanceProvider, useAppearance } from '@/context/AppearanceContext';
@@ -35,6 +36,12 @@ function createPaperTheme({ isDark, colors }: Theme): typeof DefaultTheme {
   };
 }
 
+/** An overlay's own backdrop ends at the column. On a wide screen, this continues it over the margins. */
+function MarginBackdrop(): ReactNode {
+  const { colors } = useAppearance();
+  return useHasOverlay() && <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]} />;
+}
+
 /** One centred column that ends above the keyboard. Screens, sheets, dialogs and toasts all lie inside it. */
 function AppColumn({ children }: PropsWithChildren): ReactNode {
   const theme = useAppearance();
@@ -44,6 +51,7 @@ function AppColumn({ children }: PropsWithChildren): ReactNode {
       direction={useLocale().direction}
       style={[styles.page, { backgroundColor: theme.colors.page }]}
     >
+      <MarginBackdrop />
       {/* Android draws edge to edge, so its window does not shrink for the keyboard either. */}
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         <Column grow role="main" style={styles.clip}>

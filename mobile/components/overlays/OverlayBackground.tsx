@@ -14,15 +14,21 @@ export function useSheetRegistration(): void {
   }, []);
 }
 
+/** Whether a sheet or a dialog is open. */
+export function useHasOverlay(): boolean {
+  const hasSheet = useSelectedValue(openSheetCount, (count) => count > 0);
+  const hasDialog = useSelectedValue(openDialog, (dialog) => dialog !== null);
+  return hasSheet || hasDialog;
+}
+
 /**
  * Hides its children from a phone's screen reader while a sheet or dialog is open. Android ignores
  * `aria-modal`, and iOS hides only the siblings of a modal view, of which one in a portal has none.
  */
 export function OverlayBackground({ children }: PropsWithChildren): ReactNode {
-  const hasSheet = useSelectedValue(openSheetCount, (count) => count > 0);
-  const hasDialog = useSelectedValue(openDialog, (dialog) => dialog !== null);
+  const hasOverlay = useHasOverlay();
   return (
-    <Column grow collapsable={false} aria-hidden={Platform.OS !== 'web' && (hasSheet || hasDialog)}>
+    <Column grow collapsable={false} aria-hidden={Platform.OS !== 'web' && hasOverlay}>
       {children}
     </Column>
   );
