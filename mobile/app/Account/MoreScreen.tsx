@@ -15,12 +15,20 @@ import type { TabProps } from '../navigation/routes';
 import { PreferencesSection } from './components/PreferencesSection';
 import { useSignOut } from './useSignOut';
 
+/** Every edit changes the outbox, which then renders only this row. */
+function SyncQueueRow({ onPress }: { onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const queuedCount = useOutboxEntries().length;
+  return (
+    <MenuRow icon="cloud-upload-outline" title={t('sync.title')} count={queuedCount} onPress={onPress} />
+  );
+}
+
 export function MoreScreen({ navigation: { navigate } }: TabProps<'More'>): ReactNode {
   const { t } = useTranslation();
   const { user } = useAccount();
   const store = useStore();
   const home = useHome().data;
-  const queuedCount = useOutboxEntries().length;
   const signOut = useSignOut();
 
   return (
@@ -57,12 +65,7 @@ export function MoreScreen({ navigation: { navigate } }: TabProps<'More'>): Reac
             title={t('sheets.title')}
             onPress={() => navigate('ImportExport')}
           />
-          <MenuRow
-            icon="cloud-upload-outline"
-            title={t('sync.title')}
-            count={queuedCount}
-            onPress={() => navigate('SyncQueue')}
-          />
+          <SyncQueueRow onPress={() => navigate('SyncQueue')} />
         </Section>
         <Section icon="person-circle" title={t('more.account')} gap={0}>
           <MenuRow

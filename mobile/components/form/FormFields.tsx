@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import type { FieldValues, Path, PathValue } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormField, type Binding } from '@/hooks/form/useFormField';
@@ -46,8 +46,7 @@ export function FormTextField<Values extends FieldValues, Output>({
 
 const NUMBER_PARSERS = { amount: parseAmount, quantity: parseQuantity };
 
-/** Shows what was understood when the user leaves it. */
-export function FormNumberField<Values extends FieldValues, Output>({
+function NumberField<Values extends FieldValues, Output>({
   kind,
   ...props
 }: FormTextFieldProps<Values, Output> & { kind: keyof typeof NUMBER_PARSERS }): ReactNode {
@@ -65,6 +64,9 @@ export function FormNumberField<Values extends FieldValues, Output>({
     />
   );
 }
+
+/** Shows what was understood when the user leaves it. */
+export const FormNumberField = memo(NumberField) as typeof NumberField;
 
 export function FormPasswordField<Values extends FieldValues, Output>(
   props: FormTextFieldProps<Values, Output>,
