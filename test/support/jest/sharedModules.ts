@@ -3,6 +3,7 @@ import { jest } from '@jest/globals';
 /**
  * Jest loads every module anew for each test file, which for the server takes seconds. These modules and
  * their imports are the real ones, loaded once per worker instead. A test's mocks do not reach into them.
+ * Do not list a library whose errors the product catches: in the sandbox they fail `instanceof Error`.
  */
 const SHARED_MODULES = [
   '../actions',
@@ -18,10 +19,7 @@ const SHARED_MODULES = [
   '@midmak/dev/launcher/servers',
   '@midmak/domain/contract/errors',
   '@midmak/server/jobs/cleanup',
-  'axios',
   'fast-check',
-  'kysely',
-  'pg',
   'sharp',
   'socket.io-client',
   'zod',
