@@ -43,6 +43,7 @@ export async function captureScenes(app, language, groupName, scenes) {
   for (const [name, path, ...steps] of scenes) {
     const sceneName = `${groupName}-${name}`;
     if (!new RegExp(process.env.SCENES ?? '').test(sceneName)) continue;
+    await app.page.setViewportSize(PHONE_VIEWPORT);
     await app.openPath(path);
     await app.page.getByRole('main').waitFor();
     // On a busy machine, the previous page may still have held the database.
