@@ -131,7 +131,7 @@ export function listFormScenes(
     ['bulk-preview', '/products?category=steel', ...previewPrices],
     ['bulk-confirm', '/products?category=steel', ...previewPrices, t('common.apply')],
     ['import', '/sheets'],
-    ['import-rejected', '/sheets', () => chooseSheet('%PDF-1.7')],
+    ['import-rejected', '/sheets', () => chooseSheet('%PDF-1.7'), () => page.getByRole('alert').waitFor()],
     ['import-columns', '/sheets', chooseSheet],
     ['import-columns-end', '/sheets', chooseSheet, scrollToEnd(app)],
     ['import-leave', '/sheets', chooseSheet, t('common.preview'), t('common.back')],
