@@ -4,6 +4,7 @@ import type { ApiClient } from '../api/httpClient';
 import { readValue, writeValue, type FeedState } from '../database/keyValues';
 import type { LocalDatabase } from '../database/localDatabase';
 import { createObservable, type Observable } from '../observable';
+import { hasServerProducts } from './mirrorReads';
 import { clearMirror, saveChangePage } from './mirrorWrites';
 import type { Outbox } from './outbox';
 import { readEntries } from './outboxRows';
@@ -51,14 +52,17 @@ export async function openChangeFeed({
   async function savePage(page: ChangePage): Promise<void> {
     const syncedAt = page.hasMore ? (state.getValue()?.syncedAt ?? null) : new Date().toISOString();
     const nextState = { cursor: page.cursor, productCount: page.productCount, syncedAt };
-    await database.runTransaction(async (sql) => {
-      await saveChangePage(sql, page, await readEntries(sql, userId));
+    const savedPage = await database.runTransaction(async (sql) => {
+      // The feed repeats this phone's own edits, for which the screens need not read the mirror again.
+      const newChanges = (await hasServerProducts(sql, page.products)) ? { ...page, products: [] } : page;
+      await saveChangePage(sql, newChanges, await readEntries(sql, userId));
       await writeValue(sql, 'feed', nextState);
+      return newChanges;
     });
     const endsFirstSync = !page.hasMore && !state.getValue()?.syncedAt;
     state.setValue(nextState);
     for (const table of MIRROR_TABLES) {
-      if (endsFirstSync || page[table].length > 0) changedTables.add(table);
+      if (endsFirstSync || savedPage[table].length > 0) changedTables.add(table);
     }
     if (!page.hasMore || Date.now() - lastReportTime > REPORT_INTERVAL_MS) reportChanges();
   }

@@ -2,6 +2,7 @@ import type { OrderDetail, OrderFilter, OrderStatus } from '@midmak/domain/contr
 import type { Product, ProductFilter } from '@midmak/domain/contract/products';
 import type { Page } from '@midmak/domain/contract/route';
 import type { Warehouse } from '@midmak/domain/contract/warehouses';
+import { isSameFieldValue } from '@midmak/domain/rules/productUpdates';
 import { buildLikePatterns } from '@midmak/domain/rules/text';
 import type { SqlExecutor, SqlValue } from '../database/localDatabase';
 import { selectJson } from '../database/rows';
@@ -97,6 +98,14 @@ export function findProducts(sql: SqlExecutor, ids: readonly string[]): Promise<
 export async function findServerProduct(sql: SqlExecutor, id: string): Promise<Product | null> {
   const query = 'select server_json as json from products where id = ? and server_json is not null';
   return (await selectJson<Product>(sql, query, [id]))[0] ?? null;
+}
+
+/** Whether the mirror already holds each of `products` as its server copy. */
+export async function hasServerProducts(sql: SqlExecutor, products: readonly Product[]): Promise<boolean> {
+  for (const product of products) {
+    if (!isSameFieldValue(await findServerProduct(sql, product.id), product)) return false;
+  }
+  return true;
 }
 
 export function listWarehouses(sql: SqlExecutor): Promise<Warehouse[]> {

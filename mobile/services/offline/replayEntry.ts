@@ -1,5 +1,6 @@
 import type { ApiError } from '@midmak/domain/contract/errors';
 import type { Product } from '@midmak/domain/contract/products';
+import { getAvailableQuantity, getTotalQuantity } from '@midmak/domain/rules/products';
 import { findStockLine, upsertStockLine } from '@midmak/domain/rules/stockLines';
 import { isRejection, resolveNotFound } from '../api/errors';
 import type { ApiClient } from '../api/httpClient';
@@ -42,7 +43,13 @@ async function sendEdit(
   if (edit.route !== 'setStockLine') return api.callRoute(edit.route, edit.input, { idempotencyKey });
   const line = await api.callRoute(edit.route, edit.input, { idempotencyKey });
   const product = await findServerProduct(database, line.productId);
-  return product && findStockLine(product, line.warehouseId) ? upsertStockLine(product, line) : product;
+  if (!product || !findStockLine(product, line.warehouseId)) return product;
+  const counted = upsertStockLine(product, line);
+  return {
+    ...counted,
+    totalQuantity: getTotalQuantity(counted),
+    availableQuantity: getAvailableQuantity(counted),
+  };
 }
 
 /** The server stores a key only with its effect, and takes a repeat for other input once its secret has changed. */
