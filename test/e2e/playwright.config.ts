@@ -16,6 +16,8 @@ export default defineConfig({
     viewport: PHONE_VIEWPORT,
     launchOptions: getLaunchOptions(),
     actionTimeout: 30_000,
+    // Each test starts with an empty cache, for which the server would compress 6 MB of scripts and fonts.
+    extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     screenshot: 'only-on-failure',
   },
 });
