@@ -8,11 +8,13 @@ import {
   installApp,
   launchApp,
   launchAsSeller,
+  launchAsSharedSeller,
   terminateApp,
 } from './support/app';
 import {
   findControl,
   findText,
+  listTexts,
   openLink,
   pressControl,
   t,
@@ -77,6 +79,53 @@ test('a product made offline is sent with its photo after a restart and an empti
   });
 });
 
+describe('after a refusal to publish', () => {
+  let seller;
+  beforeEach(async () => {
+    seller = await launchAsSharedSeller();
+    openLink('products/new');
+    await findText(seller.warehouse.name);
+    await typeText(t('productFields.nameAr'), 'حديد تسليح');
+    await typeText(t('productFields.sku'), 'REBAR-12');
+    await typeText(t('productFields.price'), '2500');
+    await pickOption(t('productFields.category'), 'steel');
+    await pickOption(t('productFields.unit'), 'ton');
+    await pressControl(t('products.publish'));
+    await pressControl(t('common.save'));
+    await findText(t('errors.active_warehouse_required'));
+  });
+
+  test('typing a quantity clears the warehouse error alone', async () => {
+    await typeText(`${t('productFields.quantity')}: ${seller.warehouse.name}`, '5');
+
+    await waitForNoText(t('errors.active_warehouse_required'));
+    expect(listTexts(t('errors.photo_required'))).toHaveLength(1);
+  });
+
+  test('switching publication off clears both errors', async () => {
+    await pressControl(t('products.publish'));
+
+    await waitForNoText(t('errors.active_warehouse_required'));
+    expect(listTexts(t('errors.photo_required'))).toHaveLength(0);
+  });
+});
+
+test('a line break that is pasted into a name becomes a space', async () => {
+  await launchAsSharedSeller();
+  openLink('products/new');
+
+  await typeText(t('productFields.nameAr'), 'حديد\r\nتسليح');
+
+  expect(await findControl(t('productFields.nameAr'))).toHaveDisplayValue('حديد تسليح');
+});
+
+test("a number pad's return key is labelled in the app's language", async () => {
+  const { warehouse } = await launchAsSharedSeller();
+  openLink(`warehouses/${warehouse.id}`);
+
+  expect(await screen.findByDisplayValue('80')).toHaveProp('inputAccessoryViewButtonLabel', 'تم');
+});
+
 test('a stock count made offline is queued, and syncs after reconnecting', async () => {
   const seller = await launchAsSeller();
   openLink(`warehouses/${seller.warehouse.id}`);
@@ -107,6 +156,17 @@ test('an order goes from new to delivered', async () => {
   expect(await callApi(seller, 'getOrder', { id: seller.order.id })).toMatchObject({ status: 'delivered' });
 });
 
+test('"Accept several" offers only new orders while their list is still loading', async () => {
+  await installApp(await createFixture('sellerWithNewOrders'));
+  await launchApp();
+  await pressControl(t('tabs.Orders'));
+  await waitFor(() => expect(screen.getAllByTestId('order-row').length).toBe(3));
+
+  fireEvent.press(await findControl(t('orders.acceptSeveral')));
+
+  expect(screen.getAllByRole('checkbox').length).toBe(2);
+});
+
 test('a withdrawal lowers the withdrawable amount', async () => {
   await launchAsSeller();
   await pressControl(t('tabs.Finance'));
@@ -117,6 +177,19 @@ test('a withdrawal lowers the withdrawable amount', async () => {
   await pressControl(t('withdrawals.send'));
 
   expect(await findText(/^550\.00/)).toBeOnTheScreen();
+});
+
+test('Finance leads to an open withdrawal instead of offering another', async () => {
+  const seller = await createFixture('seller');
+  const { iban } = await callApi(seller, 'getBankAccount');
+  await callApi(seller, 'requestWithdrawal', { amount: '200.00', iban });
+  await installApp(seller);
+  await launchApp();
+  await pressControl(t('tabs.Finance'));
+
+  await pressControl(t('withdrawals.track'));
+
+  expect(await findText(t('withdrawals.status.requested'))).toBeOnTheScreen();
 });
 
 test('a reply joins the thread of its ticket', async () => {

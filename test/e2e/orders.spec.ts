@@ -90,6 +90,20 @@ test('accepting several orders gives scarce stock to the oldest', async ({ app, 
   expect(await readOrder(seller, newerOrder)).toMatchObject({ status: 'new' });
 });
 
+test('accepting several orders marks their notifications read', async ({ app, page, seller }) => {
+  const product = await createStockedProduct(seller);
+  await orderProduct(seller, product, 1);
+  await orderProduct(seller, product, 2);
+  await openOrders(app, seller);
+  await pressButtons(app, 'orders.acceptSeveral');
+  await expect(page.getByRole('checkbox')).toHaveCount(2);
+  await pressButtons(app, 'common.selectAll', 'orders.acceptSelected');
+
+  await expect
+    .poll(() => seller.listAll('listNotifications'))
+    .toMatchObject([{ isRead: true }, { isRead: true }]);
+});
+
 test('orders are found by buyer and by number', async ({ app, seller }) => {
   const items = [{ productId: (await createStockedProduct(seller)).id, qty: 1 }];
   await placeOrder(seller, items, { buyerName: 'أحمد' });

@@ -71,3 +71,13 @@ test('Publish on a draft also saves what was typed', async ({ app, seller }) => 
     .poll(() => readProduct(seller, product))
     .toMatchObject({ status: 'published', price: '18.00' });
 });
+
+test('the return key moves to the next field and adds no line break', async ({ app, seller }) => {
+  const product = await openEditor(app, seller);
+  const nameField = app.getField(app.t('productFields.nameAr'));
+
+  await nameField.press('Enter');
+
+  await expect(app.getField(app.t('productFields.nameEn'))).toBeFocused();
+  await expect(nameField).toHaveValue(product.nameAr);
+});

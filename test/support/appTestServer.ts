@@ -9,7 +9,7 @@ import {
   orderProduct,
   requestWithdrawal,
 } from './actions';
-import { createImage, createStockedProduct, createUser, createWarehouse } from './factories';
+import { createImage, createSeller, createStockedProduct, createUser, createWarehouse } from './factories';
 import { startTestServer } from './server';
 
 const server = await startTestServer();
@@ -24,6 +24,13 @@ const fixtureFactories = {
   '/invitation': () =>
     server.platform.callRoute('inviteSeller', { email: `${crypto.randomUUID()}@example.com` }),
   '/image': async () => [...(await createImage())],
+  /** A store with a delivered order and two new ones. */
+  async '/sellerWithNewOrders'() {
+    const seller = await createSeller(server);
+    const product = await createStockedProduct(seller);
+    for (const status of ['delivered', 'new', 'new']) await orderProduct(seller, product, 1, status);
+    return describeUser(seller);
+  },
   /** A store with one record of each kind. It has sold 20 bags at 15.00, and 80 are left. */
   async '/seller'() {
     const seller = await createFundedSeller(server, '900.00');

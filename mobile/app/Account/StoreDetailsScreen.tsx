@@ -23,7 +23,7 @@ export function StoreDetailsScreen(): ReactNode {
 
   return (
     <FormScreen title={t('more.store')} form={form}>
-      <StoreFields control={form.control} isCurrencyFixed />
+      <StoreFields form={form} isCurrencyFixed />
     </FormScreen>
   );
 }

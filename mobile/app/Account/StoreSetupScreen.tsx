@@ -33,7 +33,7 @@ export function StoreSetupScreen({ navigation }: ScreenProps<'StoreSetup'>): Rea
   return (
     <FormScreen title={t('store.setupTitle')} form={form} submitButton={{ label: t('store.create') }}>
       <AppText color="secondary">{t('store.setupExplanation')}</AppText>
-      <StoreFields control={form.control} />
+      <StoreFields form={form} />
       <Row wrap justify="center">
         <Button compact variant="text" label={t('more.signOut')} onPress={signOut.run} />
         <Button

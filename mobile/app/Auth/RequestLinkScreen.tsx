@@ -64,6 +64,7 @@ export function RequestLinkScreen({ route }: ScreenProps<'SignUp' | 'ForgotPassw
       </Column>
       <SectionCard>
         <FormTextField
+          autoFocus
           {...EMAIL_INPUT}
           control={form.control}
           name="email"

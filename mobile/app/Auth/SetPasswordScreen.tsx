@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { SectionCard } from '@/components/Card';
 import { FormPasswordField } from '@/components/form/FormFields';
 import { FormScreen } from '@/components/form/FormScreen';
+import { getSubmitKeyProps } from '@/components/form/returnKey';
 import { Notice } from '@/components/Notice';
 import { useRuntime } from '@/context/RuntimeContext';
 import { useOptionalSession } from '@/context/SessionContext';
@@ -48,12 +49,13 @@ export function SetPasswordScreen({ route, navigation }: ScreenProps<'SetPasswor
       {isTokenInvalid && <Notice tone="red" message={t('errors.token_invalid')} />}
       <SectionCard>
         <FormPasswordField
+          autoFocus
           control={form.control}
           name="password"
           label={t('auth.newPassword')}
           hint={t('auth.passwordHint', { limit: MIN_PASSWORD_LENGTH })}
           autoComplete="new-password"
-          onSubmitEditing={form.submit}
+          {...getSubmitKeyProps(form.submit)}
         />
       </SectionCard>
       {Platform.OS === 'web' && !isTokenInvalid && (

@@ -7,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { SectionCard } from '@/components/Card';
 import { FormPasswordField, FormTextField } from '@/components/form/FormFields';
+import { getNextKeyProps } from '@/components/form/returnKey';
 import { Column, Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { GUTTER, MAX_HEADER_TEXT_SCALE, SECTION_GAP } from '@/constants/theme';
@@ -77,8 +78,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
               control={form.control}
               name="email"
               label={t('auth.email')}
-              enterKeyHint="next"
-              onSubmitEditing={() => form.setFocus('password')}
+              {...getNextKeyProps(form.setFocus, 'password')}
             />
             <FormPasswordField
               control={form.control}

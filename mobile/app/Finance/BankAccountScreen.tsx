@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { Section } from '@/components/Card';
 import { FormPasswordField, FormTextField } from '@/components/form/FormFields';
 import { FormScreen } from '@/components/form/FormScreen';
+import { getNextKeyProps } from '@/components/form/returnKey';
 import { Notice } from '@/components/Notice';
 import { PlaceholderScreen } from '@/components/screen/Screen';
 import { useAppForm } from '@/hooks/form/useAppForm';
@@ -53,11 +54,11 @@ function BankAccountForm({ savedAccount }: { savedAccount: BankAccount | null })
           icon="person-outline"
           label={t('bank.holder')}
           hint={t('bank.holderHint')}
+          {...getNextKeyProps(form.setFocus, 'iban')}
         />
         <FormTextField
           isCode
-          multiline
-          submitBehavior="blurAndSubmit"
+          isWrapping
           control={control}
           name="iban"
           label={t('bank.iban')}

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
 import { SectionHeading } from '@/components/Card';
 import { Chip, ChipRow } from '@/components/ChipRow';
 import { Column } from '@/components/Layout';
@@ -12,6 +13,7 @@ import { Placeholder } from '@/components/states/Placeholder';
 import { SECTION_GAP } from '@/constants/theme';
 import { useFinanceSummary, useLedger } from '@/hooks/queries/finance';
 import { LEDGER_TYPES, type LedgerType } from '@midmak/domain/contract/finance';
+import { hasOpenWithdrawal } from '@midmak/domain/rules/withdrawals';
 import type { TabProps } from '../navigation/routes';
 import { LedgerRow } from './components/LedgerRow';
 import { RequestWithdrawalButton } from './components/RequestWithdrawalButton';
@@ -34,7 +36,16 @@ export function FinanceScreen({ navigation: { navigate } }: TabProps<'Finance'>)
         ) : (
           <Placeholder resource={summary} rowCount={3} />
         )}
-        <RequestWithdrawalButton />
+        {summary.data && hasOpenWithdrawal(summary.data) ? (
+          <Button
+            variant="secondary"
+            icon="time-outline"
+            label={t('withdrawals.track')}
+            onPress={() => navigate('Withdrawals')}
+          />
+        ) : (
+          <RequestWithdrawalButton />
+        )}
       </Column>
       <Shortcuts
         shortcuts={[

@@ -46,7 +46,7 @@ export function renderStatement(store: Store, statement: Statement, language: La
         <div class="end">
           <h1>${t('statement.title')}</h1>
           <p>${formatCalendarDate(statement.month, 'MMMM YYYY')}</p>
-          <small><bdi>${store.timeZone}</bdi></small>
+          <small>${t(`statement.timeZone.${store.currency}`)}</small>
         </div>
       </header>
       <table>

@@ -37,6 +37,8 @@ export function ProductsScreen({ route, navigation }: TabProps<'Products'>): Rea
     (productId: string) => navigation.navigate(productScreen, { productId }),
     [navigation, productScreen],
   );
+  const clearFilters = (): void =>
+    navigation.setParams({ view: undefined, warehouseId: undefined, category: undefined });
   const addProduct = (): void => navigation.navigate('NewProduct');
   const openSheets = (): void => navigation.navigate('ImportExport');
 
@@ -89,7 +91,16 @@ export function ProductsScreen({ route, navigation }: TabProps<'Products'>): Rea
         )}
         empty={
           totalCount ? (
-            <NoResults />
+            <NoResults>
+              {(view || warehouseId || category) && (
+                <Button
+                  compact
+                  variant="secondary"
+                  label={t('products.clearFilters')}
+                  onPress={clearFilters}
+                />
+              )}
+            </NoResults>
           ) : (
             <EmptyState
               icon="cube-outline"

@@ -46,6 +46,7 @@ function ReplyForm({ review }: { review: Review }): ReactNode {
         <FormTextField
           multiline
           minLineCount={4}
+          autoFocus={!review.reply}
           control={form.control}
           name="reply"
           label={t('reviews.reply')}

@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Section } from '@/components/Card';
 import { FormPicker, FormTextField } from '@/components/form/FormFields';
 import { FormScreen } from '@/components/form/FormScreen';
+import { getNextKeyProps } from '@/components/form/returnKey';
 import { PlaceholderScreen } from '@/components/screen/Screen';
 import { useSession } from '@/context/SessionContext';
 import { useAppForm } from '@/hooks/form/useAppForm';
@@ -70,6 +71,7 @@ function TicketForm({ draftKey, subject, category, orderId }: TicketFormProps): 
           name="subject"
           label={t('support.subject')}
           lengthLimit={LIMITS.nameLength}
+          {...getNextKeyProps(form.setFocus, 'body')}
         />
         <FormTextField
           multiline

@@ -55,7 +55,7 @@ function EditWarehouseForm({ warehouse }: { warehouse: Warehouse }): ReactNode {
 
   return (
     <FormScreen title={t('warehouses.edit')} form={form}>
-      <WarehouseFields control={form.control} />
+      <WarehouseFields form={form} />
       <Button variant="danger" icon="trash-outline" label={t('warehouses.delete')} onPress={deletion.run} />
     </FormScreen>
   );

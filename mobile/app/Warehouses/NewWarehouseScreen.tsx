@@ -20,7 +20,7 @@ export function NewWarehouseScreen(): ReactNode {
 
   return (
     <FormScreen title={t('warehouses.newTitle')} form={form}>
-      <WarehouseFields control={form.control} />
+      <WarehouseFields autoFocus form={form} />
     </FormScreen>
   );
 }

@@ -10,6 +10,8 @@ import { TextField, type TextFieldProps } from './TextField';
 
 interface FormTextFieldProps<Values extends FieldValues, Output>
   extends Binding<Values, Output>, TextFieldProps {
+  /** Another field whose error a change of this one may resolve. */
+  dependentName?: Path<Values>;
   /** Rewrites the text when the user leaves the field, never while she types. */
   formatOnBlur?: (text: string) => string;
 }
@@ -18,6 +20,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
   defaultValue,
+  dependentName,
   formatOnBlur,
   ...props
 }: FormTextFieldProps<Values, Output>): ReactNode {
@@ -25,6 +28,7 @@ export function FormTextField<Values extends FieldValues, Output>({
     control,
     name,
     defaultValue: defaultValue as PathValue<Values, Path<Values>>,
+    rules: { deps: dependentName },
   });
 
   function formatValue(): void {
@@ -39,6 +43,7 @@ export function FormTextField<Values extends FieldValues, Output>({
       onChangeText={onChange}
       onBlur={formatValue}
       error={error}
+      isWrapping={!props.isCode && !props.multiline}
       {...props}
     />
   );

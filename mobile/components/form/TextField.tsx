@@ -1,4 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   Platform,
   StyleSheet,
@@ -25,9 +26,22 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   lengthLimit?: number;
   /** For an IBAN, SKU, email or number: left to right, and not corrected. */
   isCode?: boolean;
+  /** For one line of text that may be longer than the field, which then grows to show all of it. */
+  isWrapping?: boolean;
   trailing?: ReactNode;
   boxStyle?: StyleProp<ViewStyle>;
   minLineCount?: number;
+}
+
+/** A multiline input in which the return key submits, and a pasted line break becomes a space. */
+function getWrappingProps({ onChangeText, onSubmitEditing }: TextInputProps): TextInputProps {
+  return {
+    multiline: true,
+    // react-native-web ignores `submitBehavior`, and inserts a line break unless both of these are set.
+    blurOnSubmit: true,
+    onSubmitEditing: (event) => onSubmitEditing?.(event),
+    onChangeText: (text) => onChangeText?.(text.replace(/[\r\n]+/g, ' ')),
+  };
 }
 
 export function TextField({
@@ -40,11 +54,13 @@ export function TextField({
   suffix,
   lengthLimit,
   isCode,
+  isWrapping,
   trailing,
   boxStyle,
   minLineCount = 1,
   ...input
 }: TextFieldProps): ReactNode {
+  const { t } = useTranslation();
   const { colors, isDark } = useAppearance();
   const { isRtl, direction } = useLocale();
   const [isFocused, setIsFocused] = useState(false);
@@ -67,7 +83,12 @@ export function TextField({
           cursorColor={colors.accent}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
           keyboardAppearance={isDark ? 'dark' : 'light'}
+          // On iOS, a number pad gets its return key in a toolbar, which React Native labels in English.
+          inputAccessoryViewButtonLabel={
+            input.enterKeyHint && t(input.enterKeyHint === 'next' ? 'form.next' : 'common.done')
+          }
           {...input}
+          {...(isWrapping && getWrappingProps(input))}
           onFocus={(event) => {
             setIsFocused(true);
             input.onFocus?.(event);
@@ -79,7 +100,7 @@ export function TextField({
           style={[
             styles.input,
             getScalingStyle(TYPOGRAPHY.input, MAX_TEXT_SCALE),
-            input.multiline && [styles.multiline, { minHeight: 22 + 24 * minLineCount }],
+            (input.multiline || isWrapping) && [styles.multiline, { minHeight: 22 + 24 * minLineCount }],
             // Unlike Text, TextInput does not swap left and right in a right-to-left layout.
             {
               color: colors.text,

@@ -68,7 +68,7 @@ export function ErrorState({
   );
 }
 
-export function NoResults(): ReactNode {
+export function NoResults({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -76,7 +76,9 @@ export function NoResults(): ReactNode {
       tone="grey"
       title={t('common.noResults')}
       message={t('common.noResultsHint')}
-    />
+    >
+      {children}
+    </EmptyState>
   );
 }
 

@@ -4,7 +4,7 @@ import {
   type ControllerRenderProps,
   type FieldValues,
   type Path,
-  type PathValue,
+  type UseControllerProps,
 } from 'react-hook-form';
 
 export interface Binding<Values extends FieldValues, Output> {
@@ -18,7 +18,7 @@ interface FormField<Values extends FieldValues> extends ControllerRenderProps<Va
 
 /** A successful submission closes or clears its form, so the field takes no input while one is pending. */
 export function useFormField<Values extends FieldValues, Output>(
-  binding: Binding<Values, Output> & { defaultValue?: PathValue<Values, Path<Values>> },
+  binding: Binding<Values, Output> & Pick<UseControllerProps<Values>, 'defaultValue' | 'rules'>,
 ): FormField<Values> {
   const { field, fieldState, formState } = useController(binding);
   return {

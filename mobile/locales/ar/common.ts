@@ -41,6 +41,7 @@ export const common = {
   currencyName: { SAR: 'ريال سعودي', AED: 'درهم إماراتي', QAR: 'ريال قطري' },
   form: {
     choose: 'اختيار',
+    next: 'التالي',
     optional: 'اختياري',
     showCharacters: 'إظهار كلمة المرور',
     hideCharacters: 'إخفاء كلمة المرور',

@@ -41,6 +41,7 @@ export const common = {
   currencyName: { SAR: 'Saudi riyal (SAR)', AED: 'UAE dirham (AED)', QAR: 'Qatari riyal (QAR)' },
   form: {
     choose: 'Choose',
+    next: 'Next',
     optional: 'Optional',
     showCharacters: 'Show password',
     hideCharacters: 'Hide password',

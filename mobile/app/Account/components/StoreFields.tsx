@@ -1,22 +1,29 @@
 import type { ReactNode } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/Card';
 import { FormPicker, FormTextField } from '@/components/form/FormFields';
+import { getNextKeyProps } from '@/components/form/returnKey';
 import { SummaryLine } from '@/components/SummaryLine';
 import { CURRENCIES, type StoreInput } from '@midmak/domain/contract/stores';
 
 interface StoreFieldsProps {
-  control: Control<StoreInput, unknown, StoreInput>;
+  form: UseFormReturn<StoreInput, unknown, StoreInput>;
   isCurrencyFixed?: boolean;
 }
 
-export function StoreFields({ control, isCurrencyFixed }: StoreFieldsProps): ReactNode {
+export function StoreFields({ form: { control, setFocus }, isCurrencyFixed }: StoreFieldsProps): ReactNode {
   const { t } = useTranslation();
   const currency = useWatch({ control, name: 'currency' });
   return (
     <Section icon="storefront" title={t('store.section')}>
-      <FormTextField control={control} name="name" icon="storefront-outline" label={t('store.name')} />
+      <FormTextField
+        control={control}
+        name="name"
+        icon="storefront-outline"
+        label={t('store.name')}
+        {...getNextKeyProps(setFocus, 'crNumber')}
+      />
       <FormTextField
         isCode
         control={control}
@@ -24,6 +31,7 @@ export function StoreFields({ control, isCurrencyFixed }: StoreFieldsProps): Rea
         icon="document-text-outline"
         label={t('store.crNumber')}
         inputMode={currency === 'SAR' ? 'numeric' : 'text'}
+        {...getNextKeyProps(setFocus, 'city')}
       />
       <FormTextField control={control} name="city" icon="location-outline" label={t('common.city')} />
       {isCurrencyFixed && currency ? (

@@ -8,6 +8,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { OfflineReason } from '@/components/screen/OfflineReason';
 import { SelectionSummary } from '@/components/Selection';
 import { useIsOnline } from '@/context/RuntimeContext';
+import { useMarkRecordViewed } from '@/hooks/queries/notifications';
 import { useOrderWrite } from '@/hooks/queries/orders';
 import { useAction } from '@/hooks/useAction';
 import { isRejection } from '@/services/api/errors';
@@ -19,6 +20,20 @@ interface AcceptResult {
   order: Order;
   /** Null for an order that was accepted. */
   error: unknown;
+}
+
+function ResultRow({ order, error, onPress }: AcceptResult & { onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  useMarkRecordViewed(order.id);
+  return (
+    <MenuRow
+      icon={error ? 'close' : 'checkmark'}
+      tone={error ? 'red' : 'green'}
+      title={t('orders.titleWithNumber', { number: formatOrderNumber(order.number) })}
+      detail={error ? describeError(t, error) : t('orders.status.accepted')}
+      onPress={onPress}
+    />
+  );
 }
 
 interface AcceptSeveralProps {
@@ -79,14 +94,7 @@ export function AcceptSeveral({ orders, selectedIds, onSelect }: AcceptSeveralPr
         >
           <Column>
             {results.map(({ order, error }) => (
-              <MenuRow
-                key={order.id}
-                icon={error ? 'close' : 'checkmark'}
-                tone={error ? 'red' : 'green'}
-                title={t('orders.titleWithNumber', { number: formatOrderNumber(order.number) })}
-                detail={error ? describeError(t, error) : t('orders.status.accepted')}
-                onPress={() => openOrder(order.id)}
-              />
+              <ResultRow key={order.id} order={order} error={error} onPress={() => openOrder(order.id)} />
             ))}
           </Column>
         </Sheet>

@@ -38,16 +38,11 @@ export function BulkReviewSheet({ edit, onStep, onClose }: BulkReviewSheetProps)
   const undo = useAction(async () => onStep(await undoEdit({ id })));
 
   const footer =
-    status === 'previewed' ? (
-      <Button
-        label={t('common.apply')}
-        disabled={counts.changed === 0}
-        isPending={apply.isPending}
-        onPress={apply.run}
-      />
+    status === 'previewed' && counts.changed > 0 ? (
+      <Button label={t('common.apply')} isPending={apply.isPending} onPress={apply.run} />
     ) : (
       <Row wrap>
-        <Button grow label={t('common.done')} onPress={onClose} />
+        <Button grow label={t(status === 'previewed' ? 'common.close' : 'common.done')} onPress={onClose} />
         {status === 'applied' && counts.changed > 0 && (
           <Button
             variant="secondary"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '@/components/Button';
 import { FormNumberField } from '@/components/form/FormFields';
+import { getSubmitKeyProps } from '@/components/form/returnKey';
 import { Sheet } from '@/components/overlays/Sheet';
 import { Segments } from '@/components/Segments';
 import { useStore } from '@/context/SessionContext';
@@ -66,7 +67,7 @@ export function PriceChangeSheet({ productCount, onSubmit, onClose }: PriceChang
         name="value"
         label={t('bulk.value')}
         suffix={mode === 'percent' ? '%' : t(`currency.${currency}`)}
-        onSubmitEditing={submit}
+        {...getSubmitKeyProps(submit)}
       />
     </Sheet>
   );

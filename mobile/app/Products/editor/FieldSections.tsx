@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/Card';
 import { FormNumberField, FormPicker, FormTextField } from '@/components/form/FormFields';
+import { getNextKeyProps } from '@/components/form/returnKey';
 import { Row } from '@/components/Layout';
 import { useStore } from '@/context/SessionContext';
 import { LIMITS } from '@midmak/domain/contract/limits';
@@ -10,7 +11,8 @@ import type { ProductForm } from './productForm';
 
 export const DetailsSection = memo(function DetailsSection({
   control,
-}: Pick<ProductForm, 'control'>): ReactNode {
+  setFocus,
+}: Pick<ProductForm, 'control' | 'setFocus'>): ReactNode {
   const { t } = useTranslation();
   const noChoice = { value: '', label: t('form.choose') };
   const optional = t('form.optional');
@@ -23,6 +25,7 @@ export const DetailsSection = memo(function DetailsSection({
         label={t('productFields.nameAr')}
         placeholder={t('products.nameExample')}
         lengthLimit={LIMITS.nameLength}
+        {...getNextKeyProps(setFocus, 'nameEn')}
       />
       <FormTextField
         control={control}
@@ -30,6 +33,7 @@ export const DetailsSection = memo(function DetailsSection({
         label={t('productFields.nameEn')}
         placeholder={optional}
         lengthLimit={LIMITS.nameLength}
+        {...getNextKeyProps(setFocus, 'sku')}
       />
       <Row gap={12} align="flex-start">
         <FormPicker
@@ -55,6 +59,7 @@ export const DetailsSection = memo(function DetailsSection({
         label={t('productFields.sku')}
         placeholder={t('products.skuExample')}
         autoCapitalize="characters"
+        {...getNextKeyProps(setFocus, 'description')}
       />
       <FormTextField
         multiline

@@ -21,12 +21,12 @@ interface ProductEditorProps extends ScreenProps {
   product: LocalProduct | null;
 }
 
+const PUBLISH_ERROR_FIELDS = ['stockLines', 'photoIds'] as const;
+
 /** The causes that block publishing stand by the Save button, where she sees them at any scroll position. */
 function PublishErrors({ control }: Pick<ProductForm, 'control'>): ReactNode {
   const { errors } = useFormState({ control });
-  return ['stockLines', 'photoIds'].map((name) => (
-    <FieldError key={name} error={get(errors, `${name}.message`)} />
-  ));
+  return PUBLISH_ERROR_FIELDS.map((name) => <FieldError key={name} error={get(errors, `${name}.message`)} />);
 }
 
 function PublishSwitch({
@@ -34,7 +34,11 @@ function PublishSwitch({
   isPublishedNow,
 }: Pick<ProductForm, 'control'> & { isPublishedNow: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { value, onChange } = useController({ control, name: 'isPublished' }).field;
+  const { value, onChange } = useController({
+    control,
+    name: 'isPublished',
+    rules: { deps: [...PUBLISH_ERROR_FIELDS] },
+  }).field;
   const isOn = value ?? isPublishedNow;
   return (
     <SectionCard gap={0}>
@@ -59,7 +63,7 @@ export function ProductEditor({
   ...screen
 }: PropsWithChildren<ProductEditorProps>): ReactNode {
   const { t } = useTranslation();
-  const { control } = form;
+  const { control, setFocus } = form;
   // The stock lines lie below the first screenful, so they render just after it.
   const isFirstScreenShown = useDeferredValue(true, false);
   return (
@@ -71,7 +75,7 @@ export function ProductEditor({
       <PhotosSection control={control} />
       {/* Most edits change the price, whereas a new product starts with its name. */}
       {product && <PriceSection control={control} />}
-      <DetailsSection control={control} />
+      <DetailsSection control={control} setFocus={setFocus} />
       {!product && <PriceSection control={control} />}
       {isFirstScreenShown && <StockSection form={form} warehouses={warehouses} product={product} />}
       {product?.status !== 'hidden' && (

@@ -67,6 +67,7 @@ function LineFields({ form, warehouse, line }: LineFieldsProps): ReactNode {
             kind="quantity"
             control={control}
             name={`${path}.${name}`}
+            dependentName="stockLines"
             defaultValue={UNLINKED_VALUES[name]}
             label={t(`productFields.${name}`)}
             aria-label={`${t(`productFields.${name}`)}: ${warehouse.name}`}

@@ -36,7 +36,9 @@ export function useProductActions(product: LocalProduct, onDeleted: () => void):
       message: t('products.openOrdersHint'),
       cancelLabel: t('common.close'),
       choices:
-        product.status === 'published' ? [{ id: 'hide', label: t('products.hide'), variant: 'primary' }] : [],
+        product.status === 'published'
+          ? [{ id: 'hide', label: t('products.hideProduct'), variant: 'primary' }]
+          : [],
     });
     if (choice) await saveStatus('hidden');
   }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '@/components/Button';
 import { FormNumberField } from '@/components/form/FormFields';
+import { getSubmitKeyProps } from '@/components/form/returnKey';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useSession } from '@/context/SessionContext';
@@ -56,6 +57,7 @@ export function AdjustmentFixSheet({ entry, adjustment, onClose }: AdjustmentFix
         control={form.control}
         name="quantity"
         label={t('productFields.quantity')}
+        {...getSubmitKeyProps(form.submit)}
       />
     </Sheet>
   );

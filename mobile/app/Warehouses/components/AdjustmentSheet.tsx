@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '@/components/Button';
 import { FormNumberField, FormTextField } from '@/components/form/FormFields';
+import { getNextKeyProps, getSubmitKeyProps } from '@/components/form/returnKey';
 import { Suggestions } from '@/components/form/Suggestions';
 import { Sheet } from '@/components/overlays/Sheet';
 import { typedQuantity } from '@/hooks/form/typedFields';
@@ -69,6 +70,7 @@ export function AdjustmentSheet({ product, warehouse, reason, onClose }: Adjustm
         label={t('productFields.quantity')}
         suffix={t(`unitAfterMany.${product.unit}`)}
         hint={t('stock.availableQuantity', { quantity: formatQuantity(unreserved, product.unit) })}
+        {...getNextKeyProps(form.setFocus, 'note')}
       />
       {reason === 'received' ? (
         <FormTextField
@@ -76,10 +78,16 @@ export function AdjustmentSheet({ product, warehouse, reason, onClose }: Adjustm
           name="note"
           label={t('stock.note')}
           placeholder={t('stock.noteExample')}
+          {...getSubmitKeyProps(form.submit)}
         />
       ) : (
         <>
-          <FormTextField control={control} name="note" label={t('common.reason')} />
+          <FormTextField
+            control={control}
+            name="note"
+            label={t('common.reason')}
+            {...getSubmitKeyProps(form.submit)}
+          />
           <Suggestions
             control={control}
             name="note"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '@/components/Button';
 import { FormNumberField, FormPicker } from '@/components/form/FormFields';
+import { getSubmitKeyProps } from '@/components/form/returnKey';
 import { Sheet } from '@/components/overlays/Sheet';
 import { OfflineReason } from '@/components/screen/OfflineReason';
 import { useIsOnline } from '@/context/RuntimeContext';
@@ -71,6 +72,7 @@ export function TransferSheet({ product, warehouse, warehouses, onClose }: Trans
         label={t('productFields.quantity')}
         suffix={t(`unitAfterMany.${product.unit}`)}
         hint={t('stock.availableQuantity', { quantity: formatQuantity(unreserved, product.unit) })}
+        {...getSubmitKeyProps(submit)}
       />
     </Sheet>
   );
