@@ -2,10 +2,12 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import type { AppServices } from '../appServices';
 import { DATABASE_NAME } from '../database/migrations';
 
-/** Long enough for the page that a reload replaces to release the lock. */
-const LOCK_TIMEOUT_MS = 1000;
+/** The page that a reload replaces releases the lock within this time. A suspended tab neither answers nor releases it. */
+const LOCK_TIMEOUT_MS = 5000;
 /** Set in the tab's session storage across the reload that releases the database. */
 const RELEASED_KEY = 'hasReleasedDatabase';
+
+type TabMessage = 'query' | 'held' | 'release';
 
 /** Resolves with whether the lock was acquired. It is then held until the page unloads. */
 function acquireTabLock(signal?: AbortSignal): Promise<boolean> {
@@ -18,6 +20,19 @@ function acquireTabLock(signal?: AbortSignal): Promise<boolean> {
   });
 }
 
+function listenForMessage(channel: BroadcastChannel, message: TabMessage, listener: () => void): void {
+  channel.addEventListener('message', ({ data }) => data === message && listener());
+}
+
+/** Returns a signal that aborts when a running tab answers that it holds the lock, or after LOCK_TIMEOUT_MS. */
+function detectLockHolder(channel: BroadcastChannel): AbortSignal {
+  const controller = new AbortController();
+  listenForMessage(channel, 'held', () => controller.abort());
+  setTimeout(() => controller.abort(), LOCK_TIMEOUT_MS);
+  channel.postMessage('query');
+  return controller.signal;
+}
+
 /** Only one tab can open the database file, and it releases the file only by unloading. */
 export const openDatabase: AppServices['openDatabase'] = async (options) => {
   // Two tabs that both show a mailed link would otherwise take the database from each other forever.
@@ -25,11 +40,12 @@ export const openDatabase: AppServices['openDatabase'] = async (options) => {
   sessionStorage.removeItem(RELEASED_KEY);
 
   const channel = new BroadcastChannel(DATABASE_NAME);
-  const lockRequest = acquireTabLock(takeOver ? undefined : AbortSignal.timeout(LOCK_TIMEOUT_MS));
+  const lockRequest = acquireTabLock(takeOver ? undefined : detectLockHolder(channel));
   if (takeOver) channel.postMessage('release');
   if (!(await lockRequest)) return null;
 
-  channel.addEventListener('message', () => {
+  listenForMessage(channel, 'query', () => channel.postMessage('held'));
+  listenForMessage(channel, 'release', () => {
     sessionStorage.setItem(RELEASED_KEY, 'true');
     window.location.reload();
   });
