@@ -30,10 +30,23 @@ export function announceOnIos(message: string): void {
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
 }
 
+let isFailureShown = false;
+
 export function showToast(content: ToastContent): void {
-  const needsReading = content.action !== undefined || content.tone === 'red';
-  Toast.show({ type: 'app', props: content, visibilityTime: needsReading ? 8000 : 2500 });
+  isFailureShown = content.tone === 'red';
+  const needsReading = content.action !== undefined || isFailureShown;
+  Toast.show({
+    type: 'app',
+    props: content,
+    visibilityTime: needsReading ? 8000 : 2500,
+    onHide: () => (isFailureShown = false),
+  });
   announceOnIos([content.title, content.message].join(' '));
+}
+
+/** For news that she did not ask for. It never replaces a failure, whose Retry she may still need. */
+export function showBanner(content: ToastContent): void {
+  if (!isFailureShown) showToast(content);
 }
 
 export function hideToast(): void {

@@ -1,3 +1,4 @@
+import { ApiError } from '@midmak/domain/contract/errors';
 import { createReview, orderProduct } from '../support/actions';
 import { createStockedProduct } from '../support/factories';
 import { expect, test } from './fixtures';
@@ -6,19 +7,40 @@ import { getAlert, openScreen, pressButtons } from './steps';
 /** The Socket.IO packet with which the server accepts a connection. */
 const CONNECT_PACKET_PREFIX = '40';
 
-test('a new order raises a banner and the counters while the app is open', async ({ app, page, seller }) => {
-  const product = await createStockedProduct(seller);
-  const connection = page
+async function signInAndConnect(app, seller) {
+  const connection = app.page
     .waitForEvent('websocket')
     .then((socket) =>
       socket.waitForEvent('framereceived', ({ payload }) => payload.startsWith(CONNECT_PACKET_PREFIX)),
     );
   await Promise.all([connection, app.signIn(seller.credentials)]);
+}
+
+test('a new order raises a banner and the counters while the app is open', async ({ app, seller }) => {
+  const product = await createStockedProduct(seller);
+  await signInAndConnect(app, seller);
   const order = await orderProduct(seller, product, 30);
 
   await expect(getAlert(app, order.number)).toContainText('450.00');
   await expect(app.getButton(`1 ${app.t('home.newOrdersToday')}`)).toBeVisible();
   await expect(app.getTab('Orders')).toHaveAccessibleName(`${app.t('tabs.Orders')} 1`);
+});
+
+test("a new order's banner does not replace a failure's Retry", async ({ app, page, seller }) => {
+  const product = await createStockedProduct(seller);
+  await signInAndConnect(app, seller);
+  await page.route('**/api/finance/summary', (route) =>
+    route.fulfill({ status: 500, json: new ApiError('internal_error') }),
+  );
+  await app.getTab('Finance').click();
+  await pressButtons(app, 'common.refresh');
+  const failureToast = getAlert(app, app.t('errors.unexpected'));
+  await expect(failureToast).toBeVisible();
+
+  await orderProduct(seller, product, 30);
+
+  await expect(app.getTab('Orders')).toHaveAccessibleName(`${app.t('tabs.Orders')} 1`);
+  await expect(failureToast).toBeVisible();
 });
 
 test('a notification opens its record and is marked read', async ({ app, server, seller }) => {

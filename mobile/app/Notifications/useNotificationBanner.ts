@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '@/services/feedback';
+import { showBanner } from '@/services/feedback';
 import type { Notification } from '@midmak/domain/contract/notifications';
 import { getNotificationTone, useNotificationText } from './useNotificationText';
 import { useOpenNotification } from './useOpenNotification';
@@ -24,7 +24,7 @@ export function useNotificationBanner(): (notification: Notification) => void {
     shownIds.current.add(notification.id);
     // The reply appears in the open thread, so its notification is only marked as read.
     if (isThreadOpen(notification.content.recordId)) return openNotification(notification);
-    showToast({
+    showBanner({
       ...getText(notification.content),
       tone: getNotificationTone(notification.content),
       action: { label: t('notifications.view'), onPress: () => openNotification(notification) },
