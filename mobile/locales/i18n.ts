@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules, without which i18next picks wrong Arabic plurals.
-import 'intl-pluralrules';
+import './pluralRules';
 import { createInstance } from 'i18next';
 import { ar } from './ar';
 import { en } from './en';

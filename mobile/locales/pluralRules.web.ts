@@ -1,0 +1,2 @@
+// A browser has Intl.PluralRules, so its bundle leaves the polyfill out.
+export {};
