@@ -119,6 +119,15 @@ test('a line break that is pasted into a name becomes a space', async () => {
   expect(await findControl(t('productFields.nameAr'))).toHaveDisplayValue('حديد تسليح');
 });
 
+test('a filter that matches nothing offers to clear itself', async () => {
+  const { product } = await launchAsSharedSeller();
+  openLink('products?view=hidden&category=steel');
+
+  await pressControl(t('products.clearFilters'));
+
+  expect(await findText(product.sku)).toBeOnTheScreen();
+});
+
 test("a number pad's return key is labelled in the app's language", async () => {
   const { warehouse } = await launchAsSharedSeller();
   openLink(`warehouses/${warehouse.id}`);

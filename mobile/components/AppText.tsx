@@ -48,9 +48,11 @@ export function AppText({
   const { colors } = useAppearance();
   const locale = useLocale();
   const writingDirection = direction === 'auto' ? undefined : (direction ?? locale.direction);
+  // A browser clips the ellipsis of text that is aligned against its own direction, so the box is aligned instead.
+  const alignsBox = Platform.OS === 'web' && direction === 'auto' && !grow && (props.numberOfLines ?? 0) > 1;
   const textStyle: TextStyle = {
     color: colors[color],
-    textAlign: getTextAlign(align, locale.isRtl),
+    textAlign: getTextAlign(alignsBox ? 'auto' : align, locale.isRtl),
     writingDirection,
   };
   return (
@@ -61,6 +63,7 @@ export function AppText({
         getScalingStyle(TYPOGRAPHY[variant], maxFontSizeMultiplier),
         grow ? styles.grow : styles.shrink,
         props.numberOfLines === 1 && styles.clipped,
+        alignsBox && styles.fitted,
         textStyle,
         style,
       ]}
@@ -76,6 +79,7 @@ const styles = StyleSheet.create({
   ...TYPOGRAPHY,
   grow: { flex: 1 },
   shrink: { flexShrink: 1 },
+  fitted: { ...Platform.select({ web: { width: 'fit-content' } as object }) },
   // Truncated text is clipped at its box, and the dots under a final ي reach below the line.
   clipped: { paddingBottom: 3, marginBottom: -3 },
 });

@@ -36,6 +36,7 @@ export function Divider(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  wrap: { flexWrap: 'wrap' },
+  // Without a maximum, a row inside another row would take the width of its content and never wrap.
+  wrap: { flexWrap: 'wrap', maxWidth: '100%' },
   grow: { flex: 1 },
 });

@@ -84,7 +84,7 @@ export const MAX_CONTENT_WIDTH = 640;
 export const MAX_TEXT_SCALE = 2;
 /** For a title and the text buttons that share its line. */
 export const MAX_HEADER_TEXT_SCALE = 1.3;
-/** For figures, and the labels of buttons and segments, which should stay on one line. */
+/** For what should stay on one line: figures, single-line inputs, and the labels of buttons and segments. */
 export const MAX_FIGURE_TEXT_SCALE = 1.5;
 export const ENTRANCE_MS = 250;
 export const FLOATING_SHADOW = '0 4px 16px rgba(0, 0, 0, 0.3)';

@@ -31,7 +31,21 @@ function findLayoutProblems(controlSelector) {
     })
     .map((element) => `text off the screen: ${describeElement(element)}`);
 
-  return [...smallControls, ...rawKeys, ...offScreenTexts];
+  const isTooNarrow = (element) => element.scrollWidth > element.clientWidth + 1;
+  const overflowingTexts = texts
+    .filter((element) => isTooNarrow(element) && getComputedStyle(element).textOverflow !== 'ellipsis')
+    .map((element) => `text wider than its box: ${describeElement(element)}`);
+
+  const canvas = document.createElement('canvas').getContext('2d');
+  const clippedInputs = [...document.querySelectorAll('input:not([type=password])')]
+    .filter((input) => {
+      const { fontSize, fontFamily } = getComputedStyle(input);
+      canvas.font = `${fontSize} ${fontFamily}`;
+      return isShown(input) && canvas.measureText(input.value || input.placeholder).width > input.clientWidth;
+    })
+    .map((input) => `clipped input: ${describeElement(input)}`);
+
+  return [...smallControls, ...rawKeys, ...offScreenTexts, ...overflowingTexts, ...clippedInputs];
 }
 
 export function auditLayout(page) {

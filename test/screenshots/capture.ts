@@ -1,16 +1,24 @@
 import { fileURLToPath } from 'node:url';
+import { getPrintedDocument } from '../e2e/steps';
 import { PHONE_VIEWPORT } from '../support/browser';
 import { auditAccessibility, auditLayout } from './audit';
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
 const SMALL_VIEWPORT = { width: 360, height: 640 };
+const A4_VIEWPORT = { width: 794, height: 1123 };
 
 const VARIANTS = [
   { name: 'navy-390', colorScheme: 'dark', viewport: PHONE_VIEWPORT, audit: auditAccessibility },
   { name: 'light-390', colorScheme: 'light', viewport: PHONE_VIEWPORT, audit: auditAccessibility },
   { name: 'light-360', colorScheme: 'light', viewport: SMALL_VIEWPORT },
   { name: 'navy-360', colorScheme: 'dark', viewport: SMALL_VIEWPORT, audit: auditLayout },
-  { name: 'navy-large-text', colorScheme: 'dark', viewport: PHONE_VIEWPORT, textSize: '200%' },
+  {
+    name: 'navy-large-text',
+    colorScheme: 'dark',
+    viewport: PHONE_VIEWPORT,
+    textSize: '200%',
+    audit: auditLayout,
+  },
   // Last, because a screen that fits its height loses the scroll position.
   { name: 'navy-tablet', colorScheme: 'dark', viewport: { width: 1024, height: 1366 } },
 ];
@@ -34,6 +42,23 @@ async function captureVariants(page, language, sceneName) {
   return problems;
 }
 
+/** Saves what the button `buttonKey` at `path` prints, and resolves with the pixels by which it is wider than A4. */
+export async function capturePrintedDocument(app, language, [name, path, buttonKey]) {
+  await app.openPath(path);
+  await app.getButton(app.t(buttonKey)).click();
+  const html = await getPrintedDocument(app)
+    .filter({ has: app.page.locator('table') })
+    .evaluate((body) => body.parentElement.outerHTML);
+  const page = await app.page.context().newPage();
+  await page.setViewportSize(A4_VIEWPORT);
+  await page.setContent(`<!doctype html>${html}`);
+  await page.addStyleTag({ content: 'html { padding: 14mm }' });
+  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${language}-print/${name}.png` });
+  const contentWidth = await page.evaluate(() => document.documentElement.scrollWidth);
+  await page.close();
+  return contentWidth - A4_VIEWPORT.width;
+}
+
 /**
  * A scene is `[name, path, ...steps]`. A step is the label of a button to press, or a function.
  * SCENES, a regular expression, limits the run to the scenes whose names match.
@@ -46,12 +71,6 @@ export async function captureScenes(app, language, groupName, scenes) {
     await app.page.setViewportSize(PHONE_VIEWPORT);
     await app.openPath(path);
     await app.page.getByRole('main').waitFor();
-    // On a busy machine, the previous page may still have held the database.
-    const takeOverButton = app.page.getByRole('button', { name: app.t('startup.open_elsewhere.action') });
-    if (name !== 'second-tab' && (await takeOverButton.isVisible())) {
-      await takeOverButton.click();
-      await takeOverButton.waitFor({ state: 'hidden' });
-    }
     const skeletons = app.getAllByTestId('skeleton');
     if (groupName !== 'loading') await skeletons.first().waitFor({ state: 'hidden' });
     for (const step of steps) await (typeof step === 'string' ? app.getButton(step).click() : step());

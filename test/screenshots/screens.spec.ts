@@ -14,7 +14,7 @@ import {
 import { createAppPage } from '../support/appPage';
 import { createTestClient } from '../support/client';
 import { createProduct, createStockedProduct, createUser, createWarehouse } from '../support/factories';
-import { captureScenes } from './capture';
+import { capturePrintedDocument, captureScenes } from './capture';
 import { createExtremeStore } from './extremeStore';
 import { findSceneRecords, LIST_SCENES, listFormScenes, listRecordScenes, scrollToEnd } from './scenes';
 
@@ -66,6 +66,26 @@ test('a store with the longest names and amounts', async ({ app, server, languag
   const scenes = [...LIST_SCENES, ...listRecordScenes(app, await findSceneRecords(seller))];
 
   expect(await captureScenes(app, language, 'extreme', scenes)).toEqual([]);
+});
+
+test('the printed documents, with the longest names and amounts', async ({ app, server, language }) => {
+  const seller = await createExtremeStore(server);
+  const [order] = await seller.listAll('listOrders');
+  await app.signIn(seller.credentials);
+
+  const overflows = [
+    await capturePrintedDocument(app, language, ['delivery-note', `/orders/${order.id}`, 'orders.printNote']),
+    await capturePrintedDocument(app, language, ['statement', '/statement', 'statement.print']),
+  ];
+
+  expect(overflows).toEqual([0, 0]);
+});
+
+test('a local database that fails to open', async ({ page, server, language }) => {
+  await page.route('**/*.wasm', (route) => route.abort());
+  const app = createAppPage(page, server.origin, language);
+
+  expect(await captureScenes(app, language, 'auth', [['storage-failure', '/']])).toEqual([]);
 });
 
 test('a new store while loading, after a failure and when empty', async ({ app, seller, language }) => {

@@ -8,7 +8,7 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
-import { MAX_TEXT_SCALE, TYPOGRAPHY } from '@/constants/theme';
+import { MAX_FIGURE_TEXT_SCALE, MAX_TEXT_SCALE, TYPOGRAPHY } from '@/constants/theme';
 import { useAppearance } from '@/context/AppearanceContext';
 import { useLocale } from '@/context/LocaleContext';
 import { countCodePoints } from '@midmak/domain/rules/text';
@@ -65,6 +65,8 @@ export function TextField({
   const { isRtl, direction } = useLocale();
   const [isFocused, setIsFocused] = useState(false);
   const typedDirection = isCode ? 'ltr' : undefined;
+  const hasSeveralLines = input.multiline || isWrapping;
+  const maxTextScale = hasSeveralLines ? MAX_TEXT_SCALE : MAX_FIGURE_TEXT_SCALE;
 
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} grow={grow}>
@@ -81,7 +83,7 @@ export function TextField({
           autoCapitalize={isCode ? 'none' : undefined}
           placeholderTextColor={colors.secondary}
           cursorColor={colors.accent}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={maxTextScale}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           // On iOS, a number pad gets its return key in a toolbar, which React Native labels in English.
           inputAccessoryViewButtonLabel={
@@ -99,8 +101,9 @@ export function TextField({
           }}
           style={[
             styles.input,
-            getScalingStyle(TYPOGRAPHY.input, MAX_TEXT_SCALE),
-            (input.multiline || isWrapping) && [styles.multiline, { minHeight: 22 + 24 * minLineCount }],
+            getScalingStyle(TYPOGRAPHY.input, maxTextScale),
+            hasSeveralLines && styles.multiline,
+            input.multiline && { minHeight: 22 + 24 * minLineCount, maxHeight: 190 },
             // Unlike Text, TextInput does not swap left and right in a right-to-left layout.
             {
               color: colors.text,
@@ -143,12 +146,11 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: {
-    maxHeight: 190,
     paddingTop: 11,
     paddingBottom: 11,
     textAlignVertical: 'top',
-    // A phone's field grows with its text by itself.
-    ...Platform.select({ web: { fieldSizing: 'content' } as object }),
+    // A phone's field grows with its text by itself, and has a smaller line height.
+    ...Platform.select({ web: { fieldSizing: 'content', paddingTop: 9, paddingBottom: 9 } as object }),
   },
   multilineCounter: { alignSelf: 'flex-end', paddingBottom: 8 },
 });

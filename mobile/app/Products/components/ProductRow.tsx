@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/Layout';
 import { Photo } from '@/components/media/Photo';
 import { ProductStatusBadge, SyncBadge } from '@/components/ProductBadges';
 import { SelectionMark } from '@/components/Selection';
+import { MAX_FIGURE_TEXT_SCALE } from '@/constants/theme';
 import { useAppearance } from '@/context/AppearanceContext';
 import { usePhotoUri } from '@/hooks/queries/files';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -53,7 +54,7 @@ export const ProductRow = memo(function ProductRow({
             {getProductName(product)}
           </AppText>
           <Row wrap gap={4} justify="space-between">
-            <AppText variant="subtitle" color="accent">
+            <AppText variant="subtitle" color="accent" maxFontSizeMultiplier={MAX_FIGURE_TEXT_SCALE}>
               {formatMoney(product.price)}
             </AppText>
             <Row wrap gap={4}>

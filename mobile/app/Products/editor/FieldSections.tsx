@@ -53,6 +53,7 @@ export const DetailsSection = memo(function DetailsSection({
       </Row>
       <FormTextField
         isCode
+        isWrapping
         control={control}
         name="sku"
         icon="barcode-outline"
