@@ -8,7 +8,7 @@ import { useObservable } from '@/context/useObservable';
 import { monitorConnectivity } from '@/services/api/connectivity';
 import type { AppServices } from '@/services/appServices';
 import { applyLayoutDirection } from '@/services/device/layoutDirection';
-import { openDialog } from '@/services/feedback';
+import { closeDialog } from '@/services/feedback';
 import type { Runtime } from '@/services/runtime';
 import { RootNavigator } from './navigation/RootNavigator';
 import { AppFrame } from './startup/AppFrame';
@@ -19,7 +19,7 @@ function RunningApp({ runtime }: { runtime: Runtime }): ReactNode {
   const preferences = useObservable(runtime.preferences);
   useEffect(() => monitorConnectivity(runtime), [runtime]);
   // A question to one user must not stay open for the next.
-  useEffect(() => runtime.auth.session.subscribe(() => openDialog.getValue()?.close(null)), [runtime]);
+  useEffect(() => runtime.auth.session.subscribe(closeDialog), [runtime]);
   useEffect(() => {
     void applyLayoutDirection(preferences.language, runtime.database);
   }, [preferences.language, runtime]);

@@ -63,9 +63,14 @@ export function playTapHaptic(): void {
   impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
 }
 
+/** Cancels the open dialog, if there is one. */
+export function closeDialog(): void {
+  openDialog.getValue()?.close(null);
+}
+
 /** Resolves with the id of the user's choice, or with null if she cancels. */
 export function showDialog<Choice extends string>(content: DialogContent<Choice>): Promise<Choice | null> {
-  openDialog.getValue()?.close(null);
+  closeDialog();
   return new Promise((resolve) => {
     openDialog.setValue({
       ...content,

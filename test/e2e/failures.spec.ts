@@ -53,3 +53,15 @@ test('an expired access token is refreshed once', async ({ app, page, server, se
   expect(requestUrls.filter((url) => url.endsWith('/auth/refresh'))).toHaveLength(1);
   expect(await seller.listAll('listWarehouses')).toMatchObject([{ name: 'السلي' }]);
 });
+
+test('the question about leaving closes when the pending save succeeds', async ({ app, page, seller }) => {
+  await fillNewWarehouse(app, seller);
+  const heldRoute = new Promise((resolve) => page.route('**/api/warehouses', resolve));
+  await pressButtons(app, 'common.save', 'common.back');
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+
+  await (await heldRoute).continue();
+
+  await expect(page.getByRole('alertdialog')).toBeHidden();
+  await expect(app.getTab('Home')).toBeVisible();
+});

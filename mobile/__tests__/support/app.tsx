@@ -9,7 +9,7 @@ import { writeValue } from '@/services/database/keyValues';
 import { createLocalDatabase } from '@/services/database/localDatabase';
 import { migrateLocalDatabase } from '@/services/database/migrations';
 import { createDeviceServices } from '@/services/device/deviceServices';
-import { openDialog } from '@/services/feedback';
+import { closeDialog } from '@/services/feedback';
 import { createObservable } from '@/services/observable';
 import { network, sendHttpRequest, waitForRequests } from './network';
 import { createSqliteDriver } from './sqliteDriver';
@@ -71,7 +71,7 @@ export async function terminateApp() {
   const session = runningApp?.props.runtime.auth.session.getValue();
   await cleanupAsync();
   session?.close();
-  openDialog.getValue()?.close(null);
+  closeDialog();
   await waitForRequests();
 }
 

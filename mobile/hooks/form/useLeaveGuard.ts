@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showDialog } from '@/services/feedback';
+import { closeDialog, showDialog } from '@/services/feedback';
 
 export interface GuardedForm {
   hasChanges(): boolean;
@@ -12,11 +12,21 @@ export interface GuardedForm {
 export function useLeaveGuard(form: GuardedForm): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isDialogOpen = useRef(false);
+
+  // A pending save can succeed and close the screen while the dialog is open.
+  useEffect(
+    () => () => {
+      if (isDialogOpen.current) closeDialog();
+    },
+    [],
+  );
 
   useEffect(() =>
     navigation.addListener('beforeRemove', async (event) => {
       if (!form.hasChanges()) return;
       event.preventDefault();
+      isDialogOpen.current = true;
       const choice = await showDialog({
         title: t('form.leaveTitle'),
         message: t('form.leaveMessage'),
@@ -26,6 +36,7 @@ export function useLeaveGuard(form: GuardedForm): void {
           { id: 'discard', label: t('form.discard'), variant: 'danger' },
         ],
       });
+      isDialogOpen.current = false;
       if (choice === 'discard') form.markSaved();
       if (choice) navigation.dispatch(event.data.action);
     }),
