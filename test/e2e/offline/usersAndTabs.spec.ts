@@ -73,6 +73,16 @@ test('a second tab offers "Use here", and takes over with what was typed', async
   await expect(getUseHereButton(app)).toBeVisible();
 });
 
+test('the app waits for a closing page that is slow to release the database', async ({ app, page }) => {
+  await page.addInitScript(() => {
+    navigator.locks.request('midmak.db', () => new Promise((resolve) => setTimeout(resolve, 3000)));
+  });
+
+  await app.openPath('/');
+
+  await expect(app.getButton(app.t('auth.signIn'))).toBeVisible();
+});
+
 test('a mailed link works in a second tab, even if the first shows the same link', async ({
   app,
   server,
