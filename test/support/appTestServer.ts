@@ -24,11 +24,11 @@ const fixtureFactories = {
   '/invitation': () =>
     server.platform.callRoute('inviteSeller', { email: `${crypto.randomUUID()}@example.com` }),
   '/image': async () => [...(await createImage())],
-  /** A store with a delivered order and two new ones. */
+  /** A store with an accepted order and two new ones. */
   async '/sellerWithNewOrders'() {
     const seller = await createSeller(server);
     const product = await createStockedProduct(seller);
-    for (const status of ['delivered', 'new', 'new']) await orderProduct(seller, product, 1, status);
+    for (const status of ['accepted', 'new', 'new']) await orderProduct(seller, product, 1, status);
     return describeUser(seller);
   },
   /** A store with one record of each kind. It has sold 20 bags at 15.00, and 80 are left. */
