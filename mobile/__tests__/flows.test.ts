@@ -169,6 +169,9 @@ test('"Accept several" offers only new orders while their list is still loading'
   await installApp(await createFixture('sellerWithNewOrders'));
   await launchApp();
   await pressControl(t('tabs.Orders'));
+  await waitFor(() => expect(screen.getAllByTestId('order-row').length).toBe(4));
+  // Without a search, Home would already have loaded the list of new orders.
+  await typeText(t('orders.search'), 'المقاولات');
   await waitFor(() => expect(screen.getAllByTestId('order-row').length).toBe(3));
 
   fireEvent.press(await findControl(t('orders.acceptSeveral')));

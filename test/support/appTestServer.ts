@@ -9,7 +9,14 @@ import {
   orderProduct,
   requestWithdrawal,
 } from './actions';
-import { createImage, createSeller, createStockedProduct, createUser, createWarehouse } from './factories';
+import {
+  createImage,
+  createSeller,
+  createStockedProduct,
+  createUser,
+  createWarehouse,
+  placeOrder,
+} from './factories';
 import { startTestServer } from './server';
 
 const server = await startTestServer();
@@ -24,11 +31,12 @@ const fixtureFactories = {
   '/invitation': () =>
     server.platform.callRoute('inviteSeller', { email: `${crypto.randomUUID()}@example.com` }),
   '/image': async () => [...(await createImage())],
-  /** A store with an accepted order and two new ones. */
+  /** A store with an accepted and two new orders of one buyer, and a new order of another. */
   async '/sellerWithNewOrders'() {
     const seller = await createSeller(server);
     const product = await createStockedProduct(seller);
     for (const status of ['accepted', 'new', 'new']) await orderProduct(seller, product, 1, status);
+    await placeOrder(seller, [{ productId: product.id, qty: 1 }], { buyerName: 'خالد' });
     return describeUser(seller);
   },
   /** A store with one record of each kind. It has sold 20 bags at 15.00, and 80 are left. */
