@@ -72,7 +72,7 @@ export function TransferSheet({ product, warehouse, warehouses, onClose }: Trans
         label={t('productFields.quantity')}
         suffix={t(`unitAfterMany.${product.unit}`)}
         hint={t('stock.availableQuantity', { quantity: formatQuantity(unreserved, product.unit) })}
-        {...getSubmitKeyProps(submit)}
+        {...(isOnline && getSubmitKeyProps(submit))}
       />
     </Sheet>
   );
