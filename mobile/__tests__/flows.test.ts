@@ -7,6 +7,7 @@ import {
   createPhoto,
   installApp,
   launchApp,
+  launchAs,
   launchAsSeller,
   launchAsSharedSeller,
   terminateApp,
@@ -28,6 +29,14 @@ async function pickOption(label, value) {
   if (Platform.OS === 'ios') await pressControl(label);
   fireEvent(await findControl(label), 'valueChange', value);
   if (Platform.OS === 'ios') await pressControl(t('common.done'));
+}
+
+async function fillNewProduct({ price }) {
+  await typeText(t('productFields.nameAr'), 'حديد تسليح');
+  await typeText(t('productFields.sku'), 'REBAR-12');
+  await typeText(t('productFields.price'), price);
+  await pickOption(t('productFields.category'), 'steel');
+  await pickOption(t('productFields.unit'), 'ton');
 }
 
 afterEach(terminateApp);
@@ -59,11 +68,7 @@ test('a product made offline is sent with its photo after a restart and an empti
   await pressControl(t('media.addPhoto'));
   await pressControl(t('media.chooseFromLibrary'));
   await findControl(t('products.removePhoto', { number: 1 }));
-  await typeText(t('productFields.nameAr'), 'حديد تسليح');
-  await typeText(t('productFields.sku'), 'REBAR-12');
-  await typeText(t('productFields.price'), '٢٥٠٠٫٥');
-  await pickOption(t('productFields.category'), 'steel');
-  await pickOption(t('productFields.unit'), 'ton');
+  await fillNewProduct({ price: '٢٥٠٠٫٥' });
   await pressControl(t('common.save'));
   await findText(t('sync.savedLocally'));
 
@@ -85,11 +90,7 @@ describe('after a refusal to publish', () => {
     seller = await launchAsSharedSeller();
     openLink('products/new');
     await findText(seller.warehouse.name);
-    await typeText(t('productFields.nameAr'), 'حديد تسليح');
-    await typeText(t('productFields.sku'), 'REBAR-12');
-    await typeText(t('productFields.price'), '2500');
-    await pickOption(t('productFields.category'), 'steel');
-    await pickOption(t('productFields.unit'), 'ton');
+    await fillNewProduct({ price: '2500' });
     await pressControl(t('products.publish'));
     await pressControl(t('common.save'));
     await findText(t('errors.active_warehouse_required'));
@@ -166,8 +167,7 @@ test('an order goes from new to delivered', async () => {
 });
 
 test('"Accept several" offers only new orders while their list is still loading', async () => {
-  await installApp(await createFixture('sellerWithNewOrders'));
-  await launchApp();
+  await launchAs(await createFixture('sellerWithNewOrders'));
   await pressControl(t('tabs.Orders'));
   await waitFor(() => expect(screen.getAllByTestId('order-row').length).toBe(4));
   // Without a search, Home would already have loaded the list of new orders.
@@ -195,8 +195,7 @@ test('Finance leads to an open withdrawal instead of offering another', async ()
   const seller = await createFixture('seller');
   const { iban } = await callApi(seller, 'getBankAccount');
   await callApi(seller, 'requestWithdrawal', { amount: '200.00', iban });
-  await installApp(seller);
-  await launchApp();
+  await launchAs(seller);
   await pressControl(t('tabs.Finance'));
 
   await pressControl(t('withdrawals.track'));

@@ -75,7 +75,7 @@ export async function terminateApp() {
   await waitForRequests();
 }
 
-async function launchAs(user) {
+export async function launchAs(user) {
   await installApp(user);
   await launchApp();
   return user;

@@ -1,6 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FieldError } from '@/components/form/Field';
+import { getSubmitKeyProps } from '@/components/form/returnKey';
 import { TextField } from '@/components/form/TextField';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
@@ -58,14 +59,13 @@ export function QuantityStepper({ product, line, name }: QuantityStepperProps): 
           isLabelHidden
           selectTextOnFocus
           inputMode="numeric"
-          enterKeyHint="done"
           label={`${t('productFields.quantity')}: ${name}`}
           value={text}
           suffix={t(`unitAfterMany.${product.unit}`)}
           trailing={isChanged ? confirmButton : null}
           onChangeText={typeText}
           onBlur={saveQuantity}
-          onSubmitEditing={saveQuantity}
+          {...getSubmitKeyProps(saveQuantity)}
         />
         <IconButton
           variant="tinted"
